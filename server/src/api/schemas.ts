@@ -25,7 +25,7 @@ const categorySchema = z
   })
   .meta({ id: 'Category' });
 
-const questionSchema = z
+export const questionSchema = z
   .object({
     prompt: z.string(),
     correctAnswer: z.string(),
