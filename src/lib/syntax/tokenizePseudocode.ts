@@ -40,7 +40,8 @@ const TOKEN_RULES: readonly TokenRule[] = [
 
 const ARGUMENT_LIST_START = /[ \t]*\(/y;
 
-function readToken(source: string, offset: number): Token {
+/** The token that starts at `offset`. Every word is an `identifier` here. */
+export function readToken(source: string, offset: number): Token {
   for (const { kind, pattern } of TOKEN_RULES) {
     pattern.lastIndex = offset;
     if (pattern.test(source)) return { kind, text: source.slice(offset, pattern.lastIndex) };
