@@ -31,6 +31,7 @@ export function createRecordWriter<Value extends object>(
   }
 
   async function writeQueuedValue(id: string): Promise<void> {
+    if (!queuedValues.has(id)) return;
     const value = queuedValues.get(id);
     queuedValues.delete(id);
     try {
@@ -46,7 +47,7 @@ export function createRecordWriter<Value extends object>(
   async function deleteAllRecords(): Promise<void> {
     await repository.deleteAllRecords();
     idsRequiringBackup.clear();
-    // A write that was queued during the deletion now finds no value, so it restores nothing.
+    // A write that was queued during the deletion must not restore its record.
     queuedValues.clear();
   }
 
