@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { Client, DatabaseError, escapeIdentifier, escapeLiteral } from 'pg';
 
 const LOCAL_DATABASE_URL = 'postgres://lockstep:lockstep@127.0.0.1:5432';
 const DEVELOPMENT_DATABASE = 'lockstep_dev';
@@ -75,11 +75,17 @@ export async function createDatabase(
 }
 
 /** Drops the database that `createDatabase` returned, and disconnects its clients. */
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return executeStatement(
-    replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE),
-    `DROP DATABASE IF EXISTS ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE);
+  const databaseName = getDatabaseName(databaseUrl);
+  // WITH (FORCE) is denied to an ordinary role while an autovacuum worker is connected.
+  await executeStatement(
+    maintenanceUrl,
+    `ALTER DATABASE ${escapeIdentifier(databaseName)} ALLOW_CONNECTIONS false;
+     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${escapeLiteral(databaseName)} AND usename = current_user`
   );
+  await executeStatement(maintenanceUrl, `DROP DATABASE ${escapeIdentifier(databaseName)}`);
 }
 
 /** Creates the development database if it is absent, and returns its URL. */

@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, type Column } from 'drizzle-orm';
 import type { Database } from '../database/connection.js';
 import { describeDatabaseError } from '../database/errors.js';
 import { categories, lessons, type ContentTable } from '../database/schema.js';
@@ -17,7 +17,7 @@ export interface ImportCounts {
 
 /** A trigger's message starts with a column name; files spell that field in camelCase. */
 function describeRejection(error: unknown, table: ContentTable): string {
-  const columns = Object.entries(getTableColumns(table));
+  const columns = Object.entries<Column>(getTableColumns(table));
   return describeDatabaseError(error).replace(
     /^\w+/,
     firstWord => columns.find(([, column]) => column.name === firstWord)?.[0] ?? firstWord
