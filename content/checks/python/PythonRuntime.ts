@@ -11,7 +11,7 @@ export interface ProgramInput {
   stdinLines?: string[];
 }
 
-export interface OracleCase extends ProgramInput {
+export interface TestCase extends ProgramInput {
   /** Absent if several outputs are correct; `isValidOutput` then decides. */
   expectedOutput?: string;
 }
@@ -25,7 +25,7 @@ export interface PythonRun {
 
 /**
  * CPython (Pyodide) in a child process, which is replaced if a call times out. Calls must not
- * overlap. Oracle paths are relative to content/checks.
+ * overlap.
  */
 export class PythonRuntime {
   private child: ChildProcess | undefined;
@@ -40,12 +40,12 @@ export class PythonRuntime {
     return this.callFunction<string | null>('find_syntax_error', source);
   }
 
-  generateCase(oraclePath: string, seed: number) {
-    return this.callFunction<OracleCase>('generate_case', oraclePath, seed);
+  generateCase(oracleSource: string, seed: number) {
+    return this.callFunction<TestCase>('generate_case', oracleSource, seed);
   }
 
-  isValidOutput(oraclePath: string, seed: number, output: string) {
-    return this.callFunction<boolean>('is_valid_output', oraclePath, seed, output);
+  isValidOutput(oracleSource: string, seed: number, output: string) {
+    return this.callFunction<boolean>('is_valid_output', oracleSource, seed, output);
   }
 
   close(): void {

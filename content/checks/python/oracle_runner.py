@@ -1,15 +1,19 @@
-"""Loads the files in ../oracles and evaluates them on seeded random inputs."""
+"""Evaluates the source of a file from ../oracles on seeded random inputs."""
 
 import contextlib
 import functools
 import io
 import math
 import random
-import runpy
 
 STDIN_KEY = "stdin_lines"
 
-load_oracle = functools.cache(runpy.run_path)
+
+@functools.cache
+def load_oracle(oracle_source):
+    namespace = {}
+    exec(compile(oracle_source, "<oracle>", "exec"), namespace)
+    return namespace
 
 
 def format_literal(value):
@@ -42,9 +46,9 @@ def generate_inputs(oracle, seed):
     return oracle["generate_inputs"](random.Random(seed))
 
 
-def generate_case(oracle_path, seed):
+def generate_case(oracle_source, seed):
     """Returns a test case. It has no expectedOutput if the oracle defines is_valid_output."""
-    oracle = load_oracle(oracle_path)
+    oracle = load_oracle(oracle_source)
     inputs = generate_inputs(oracle, seed)
     test_case = {
         "inputs": {name: format_literal(inputs[name]) for name in inputs if name != STDIN_KEY},
@@ -57,6 +61,6 @@ def generate_case(oracle_path, seed):
     return test_case
 
 
-def is_valid_output(oracle_path, seed, output):
-    oracle = load_oracle(oracle_path)
+def is_valid_output(oracle_source, seed, output):
+    oracle = load_oracle(oracle_source)
     return bool(oracle["is_valid_output"](output, **generate_inputs(oracle, seed)))

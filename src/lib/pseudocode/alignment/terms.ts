@@ -28,10 +28,10 @@ const OPERATORS = indexSynonyms([
 const FUNCTIONS = indexSynonyms([
   'len length',
   'str string',
-  'int integer',
+  'ceil ceiling',
   'float real',
   'insert appendleft',
-  'remove discard del delete pop popfirst popleft popitem removeat',
+  'remove discard del pop popfirst popleft',
 ]);
 
 /** Python names that qualify another name and have no counterpart in pseudocode. */
