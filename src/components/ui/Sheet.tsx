@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
+import { SheetPanel } from './SheetPanel';
+
+interface Props {
+  isOpen: boolean;
+  /** Called for a press on the backdrop, a downward drag and Android's back action. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that scrolls and stays above the keyboard. */
+export function Sheet({ isOpen, onClose, children }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isOpen}
+      onRequestClose={onClose}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+        >
+          <Pressable
+            role="button"
+            aria-label="Close sheet"
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+          <SheetPanel onClose={onClose}>{children}</SheetPanel>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+});
