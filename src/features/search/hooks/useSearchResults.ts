@@ -1,0 +1,28 @@
+import { useEffect, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useCatalog } from '@/features/catalog/catalogStore';
+import { matchesDifficulty } from '@/features/catalog/difficulty';
+import type { LessonSummary } from '@/features/catalog/types';
+import { formatCount } from '@/lib/format/formatCount';
+import { buildSearchIndex, searchLessons } from '../searchIndex';
+import { useSearchFilters } from './useSearchFilters';
+
+/** The filtered results of `query`. Their count is announced to screen readers. */
+export function useSearchResults(query: string | null): LessonSummary[] {
+  const { lessons } = useCatalog();
+  const { difficulty, category } = useSearchFilters();
+  const index = useMemo(() => buildSearchIndex(lessons), [lessons]);
+
+  const results = searchLessons(index, query ?? '')
+    .filter(lesson => matchesDifficulty(lesson, difficulty))
+    .filter(lesson => !category || lesson.categoryId === category.id);
+
+  const resultCount = results.length;
+  useEffect(() => {
+    if (query !== null) {
+      AccessibilityInfo.announceForAccessibility(`${formatCount(resultCount, 'lesson')} found`);
+    }
+  }, [query, resultCount]);
+
+  return results;
+}
