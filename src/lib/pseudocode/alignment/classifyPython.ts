@@ -1,7 +1,7 @@
 import type { Token } from '../../syntax/token';
 import { splitTokens } from './logicalLines';
 import type { OutlineKind, OutlineStatement } from './outline';
-import { extractTerms } from './terms';
+import { extractTerms, type Terms } from './terms';
 
 export type Classification = Pick<OutlineStatement, 'kind' | 'terms' | 'target'>;
 
@@ -26,13 +26,17 @@ const KINDS_BY_KEYWORD = new Map<string, OutlineKind>([
   ['del', 'call'],
 ]);
 
-const KINDS_BY_FUNCTION = new Map<string, OutlineKind>([
+/** A leading dot marks a method. */
+const KINDS_BY_CALLEE = new Map<string, OutlineKind>([
   ['print', 'output'],
-  ['write', 'write'],
-  ['writerow', 'write'],
-  ['seek', 'seek'],
-  ['close', 'close'],
+  ['.write', 'write'],
+  ['.writerow', 'write'],
+  ['.seek', 'seek'],
+  ['.close', 'close'],
 ]);
+
+/** Pseudocode writes these as assignments: `items ← SORTED(items)`. */
+const IN_PLACE_METHODS = ['.sort', '.reverse', '.extend'];
 
 const ASSIGNMENT_OPERATOR = /^(?:[-+*/%&|^]|\*\*|\/\/|<<|>>)?=$/;
 
@@ -45,33 +49,46 @@ export function classifyStatement(tokens: Token[]): Classification[] {
   }
   const keywordKind = keyword && KINDS_BY_KEYWORD.get(keyword);
   if (keywordKind) return [{ kind: keywordKind, terms }];
-  if (terms.function.includes('open')) return classifyOpenCalls(tokens);
+
+  const callees = listCallees(tokens);
+  if (keyword === 'with' || callees.includes('open')) return classifyOpenCalls(tokens);
   if (keyword) return [];
 
-  const assignments = classifyAssignments(
-    splitTokens(tokens, ASSIGNMENT_OPERATOR).slice(0, -1),
-    tokens
-  );
-  if (terms.function.includes('input')) {
-    const isConverted = terms.function.length > 1;
-    return [{ kind: 'input', terms: { ...terms, text: [] } }, ...(isConverted ? assignments : [])];
-  }
-  const [functionName, ...argumentFunctions] = terms.function;
-  if (assignments.length > 0 || functionName === undefined) return assignments;
-  const kind = KINDS_BY_FUNCTION.get(functionName);
-  if (!kind) return [{ kind: 'call', terms }];
-  const argumentTerms = { ...terms, function: argumentFunctions };
-  return [{ kind: hasFileArgument(tokens) ? 'write' : kind, terms: argumentTerms }];
+  const targetLists = splitTokens(tokens, ASSIGNMENT_OPERATOR).slice(0, -1);
+  const actions =
+    targetLists.length > 0 ? classifyAssignments(targetLists, terms) : classifyCall(tokens, terms);
+  if (!callees.includes('input')) return actions;
+  // `age = int(input())` is an INPUT and an assignment; `name = input()` is only an INPUT.
+  const input: Classification = { kind: 'input', terms: { ...terms, text: [] } };
+  return callees.length > 1 ? [input, ...actions] : [input];
 }
 
 /** A `for` header also assigns its targets, which pseudocode may do in the loop's first lines. */
 export function classifyLoopTargets(tokens: Token[]): Classification[] {
   if (tokens[0]?.text !== 'for') return [];
-  return classifyAssignments(splitTokens(tokens, /^in$/).slice(0, 1), tokens);
+  return classifyAssignments(splitTokens(tokens, /^in$/).slice(0, 1), extractTerms(tokens));
 }
 
-function classifyAssignments(targetLists: Token[][], tokens: Token[]): Classification[] {
-  const terms = extractTerms(tokens);
+function listCallees(tokens: Token[]): string[] {
+  return tokens.flatMap(({ kind, text }, index) => {
+    if (kind !== 'function') return [];
+    return tokens[index - 1]?.text === '.' ? `.${text}` : text;
+  });
+}
+
+function classifyCall(tokens: Token[], terms: Terms): Classification[] {
+  const [callee] = listCallees(tokens);
+  if (callee === undefined) return [];
+  const kind =
+    callee === 'print' && hasFileArgument(tokens) ? 'write' : KINDS_BY_CALLEE.get(callee);
+  if (kind) return [{ kind, terms: { ...terms, function: terms.function.slice(1) } }];
+
+  const call: Classification = { kind: 'call', terms };
+  if (!IN_PLACE_METHODS.includes(callee)) return [call];
+  return [call, { kind: 'assignment', terms, target: terms.variable[0] }];
+}
+
+function classifyAssignments(targetLists: Token[][], terms: Terms): Classification[] {
   const targets = targetLists
     .flatMap(targetList => splitTokens(targetList, /^,$/))
     .flatMap(targetTokens => getTargetName(targetTokens) ?? []);

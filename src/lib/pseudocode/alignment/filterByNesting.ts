@@ -19,6 +19,10 @@ function getControllingHeaders(statement: OutlineStatement, counterparts: Counte
 
 function hasSameNesting({ algorithm, python }: StatementPair, counterparts: Counterparts): boolean {
   if (counterparts.get(algorithm.previousClause) !== python.previousClause) return false;
+  // A statement on its header's line, such as a loop target, is reached whenever the header is.
+  if (python.parent?.lineNumber === python.lineNumber && !counterparts.has(python.parent)) {
+    return false;
+  }
   const algorithmHeaders = getControllingHeaders(algorithm, counterparts);
   const pythonHeaders = getControllingHeaders(python, counterparts);
   return (

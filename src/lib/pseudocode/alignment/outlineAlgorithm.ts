@@ -112,7 +112,7 @@ class AlgorithmOutliner {
       }
       case 'repeat': {
         // Python has no REPEAT; it is `while True` ending in `if …: break`.
-        const header = { ...outlineAs('loop'), terms: { ...extractTerms([]), constant: ['true'] } };
+        const header = { ...outlineAs('loop'), terms: { ...extractTerms([]), constant: ['True'] } };
         const untilClause = this.outlineLine('condition', statement.untilClause, header);
         return [...this.outlineClause(header, statement), untilClause];
       }

@@ -17,7 +17,12 @@ function indexSynonyms(groups: string[]): Map<string, string> {
   );
 }
 
-const CONSTANTS = indexSynonyms(['true', 'false', 'none null', 'inf infinity']);
+const CONSTANTS = indexSynonyms([
+  'True TRUE',
+  'False FALSE',
+  'None NULL',
+  `inf "inf" 'inf' INFINITY`,
+]);
 
 // prettier-ignore
 const OPERATORS = indexSynonyms([
@@ -35,7 +40,7 @@ const FUNCTIONS = indexSynonyms([
 ]);
 
 /** Python names that qualify another name and have no counterpart in pseudocode. */
-const QUALIFIERS = new Set(['self', 'math', 'heapq', 'collections']);
+const QUALIFIERS = new Set(['self', 'math', 'heapq', 'collections', 'csv']);
 
 /** Makes `BubbleSort`, `bubble_sort` and `bubbleSort` equal. */
 export function normalizeName(name: string): string {
@@ -51,15 +56,15 @@ export function extractTerms(tokens: Token[]): Terms {
 
 type Term = [kind: TermKind, text: string];
 
-function getTokenTerms({ kind, text }: Token): Term[] {
+function getTokenTerms({ kind, text }: Token, index: number, tokens: Token[]): Term[] {
+  const constant = kind === 'number' ? normalizeName(text) : CONSTANTS.get(text);
+  if (constant) return [['constant', constant]];
   if (kind === 'string') return getStringTerms(text);
+  if (text === '_' || (QUALIFIERS.has(text) && tokens[index + 1]?.text === '.')) return [];
+
   const name = normalizeName(text);
   if (kind === 'function' || text === 'del') return [['function', FUNCTIONS.get(name) ?? name]];
-
-  const constant = kind === 'number' ? name : CONSTANTS.get(name);
-  if (constant) return [['constant', constant]];
-  if (kind === 'identifier') return name === '' || QUALIFIERS.has(name) ? [] : [['variable', name]];
-
+  if (kind === 'identifier') return [['variable', name]];
   const operator = OPERATORS.get(name);
   return operator ? [['operator', operator]] : [];
 }
