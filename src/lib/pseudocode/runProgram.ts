@@ -55,7 +55,7 @@ function recordFailure(recorder: Recorder, { message, lineNumber }: ProgramError
 function convertToProgramError(error: unknown): ProgramError {
   if (error instanceof ProgramError) return error;
   // Calls, blocks and expressions within their own limits can still fill the stack together.
-  if (error instanceof RangeError && error.message.includes('call stack')) {
+  if (/call stack size|stack overflow/i.test(String(error))) {
     return new ProgramError('limit', 'Stopped because calls and blocks are nested too deeply.');
   }
   throw error;

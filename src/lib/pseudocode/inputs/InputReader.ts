@@ -92,7 +92,7 @@ export class InputReader {
     const closingBracket = CLOSING_BRACKETS[next];
     if (closingBracket) {
       this.offset += 1;
-      const typedKind = this.getBracketKind(next, shape);
+      const typedKind = this.getBracketKind(next);
       const kind = allowsKind(shape, typedKind) ? typedKind : findCollectionKind(shape);
       return kind
         ? this.readItems(shape, kind, closingBracket)
@@ -126,9 +126,9 @@ export class InputReader {
     return nextDelimiter === ',' || this.text.slice(0, this.offset).trimEnd().endsWith(',');
   }
 
-  private getBracketKind(openingBracket: string, shape: Shape): CollectionKind {
+  private getBracketKind(openingBracket: string): CollectionKind {
     if (openingBracket !== '{') return openingBracket === '[' ? 'list' : 'tuple';
-    return includesKind(shape, 'map') || this.matchText(MAP_CONTENTS) ? 'map' : 'set';
+    return this.matchText(MAP_CONTENTS) ? 'map' : 'set';
   }
 
   private matchText(pattern: RegExp): string {

@@ -12,7 +12,11 @@ export type InputValidation =
   { isValid: true; literal: string } | { isValid: false; message: string };
 
 const INTEGER_LITERAL = /^[+-]?\d+$/;
-const THOUSANDS_SEPARATOR = /\d,0\d\d\b/;
+
+/** `100,200,300` is three items, but `1,000` and `1,500, 2,300` were not meant as two and four. */
+function hasThousandsSeparator(text: string): boolean {
+  return /\d,0\d\d\b/.test(text) || (/\b\d\d?,\d{3}\b/.test(text) && /\d,? +\d/.test(text));
+}
 
 function tryConversion(convert: () => string): InputValidation {
   try {
@@ -63,7 +67,7 @@ export function validateInput({ defaultText }: ProgramInput, typedText: string):
   if (INTEGER_LITERAL.test(defaultText) && !INTEGER_LITERAL.test(validation.literal)) {
     return { isValid: false, message: `Enter a whole number, like ${defaultText}.` };
   }
-  if (THOUSANDS_SEPARATOR.test(typedText) && !validation.literal.includes('"')) {
+  if (hasThousandsSeparator(typedText) && !validation.literal.includes('"')) {
     return { isValid: false, message: 'Commas separate items, so write 1000 in place of 1,000.' };
   }
   return validation;

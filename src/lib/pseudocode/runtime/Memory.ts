@@ -15,8 +15,8 @@ import type {
 } from './objects';
 
 // Memory that is not an element counts towards the allocation limit too, measured in elements.
-const OBJECT_OVERHEAD = 5;
-const CHANGE_OVERHEAD = 3;
+const OBJECT_OVERHEAD = 8;
+const CHANGE_OVERHEAD = 4;
 
 /** Creates a run's objects and resizes their stores, within the limits. */
 export class Memory implements ChangeListener {

@@ -45,6 +45,7 @@ export function createFrame(
 export function executeFrame(context: Context, frame: Frame): RuntimeValue {
   const { recorder } = context;
   const callingLine = recorder.line;
+  // The `call` step, if there is one, was recorded after the frame was created.
   frame.startStepIndex = recorder.steps.length;
   recorder.frame = frame;
   recorder.beginLine(frame.definition.lineNumber);

@@ -22,7 +22,10 @@ export function requireFinite(real: number): number {
 }
 
 export function convertToReal(value: Numeric): number {
-  return typeof value === 'number' ? value : requireFinite(Number(value));
+  const real = Number(value);
+  if (typeof value === 'number' || Number.isSafeInteger(real)) return real;
+  // Hermes 0.12 converts a bigint of more than 64 bits to a wrong number, but parses its digits well.
+  return requireFinite(Number(value.toString()));
 }
 
 /** `subject` starts the error message: "An index". */

@@ -38,6 +38,7 @@ function computeFinitePower(budget: Budget, base: number, exponent: number): num
   if (!Number.isInteger(exponent) || bitCount * factorCount > MAX_EXACT_POWER_BITS) {
     return requireFinite(Math.pow(base, exponent));
   }
+  budget.countScan(bitCount * factorCount);
   const [dividend, divisor] = exponent < 0 ? [denominator, numerator] : [numerator, denominator];
   return divideToReal(raiseInteger(dividend, factorCount), raiseInteger(divisor, factorCount));
 }

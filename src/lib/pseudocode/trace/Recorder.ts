@@ -12,6 +12,13 @@ interface ActiveLine {
   operands: Operand[];
 }
 
+const EMPTY: readonly never[] = [];
+
+/** An array that grew by `push` has spare capacity, which would be most of a step's memory. */
+function copyCompactly<Item>(items: Item[]): readonly Item[] {
+  return items.length === 0 ? EMPTY : items.slice();
+}
+
 /** Collects the effects of the step in progress, which `recordStep` closes. It formats no text. */
 export class Recorder {
   readonly steps: Step[] = [];
@@ -58,9 +65,9 @@ export class Recorder {
       isContinuation: this.line.hasStep,
       event,
       frame: this.frame,
-      operands: this.line.operands,
-      accesses: this.accesses,
-      variableWrites: this.variableWrites,
+      operands: copyCompactly(this.line.operands),
+      accesses: copyCompactly(this.accesses),
+      variableWrites: copyCompactly(this.variableWrites),
       outputLength: this.output.length,
     });
     this.line.hasStep = true;
