@@ -8,6 +8,8 @@ export const FONTS = {
 } as const;
 
 const CODE_LINE_HEIGHT_RATIO = 1.55;
+/** The width of every character of the code font, as a fraction of the font size. */
+export const CODE_CHARACTER_WIDTH_RATIO = 0.6;
 
 export function getCodeTextStyle(fontSize: number) {
   return {

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { ScalePressable } from './ScalePressable';
@@ -38,7 +39,13 @@ export function Chip({
         style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[border] }]}
       >
         {icon && <Icon name={icon} size={15} color={foreground} />}
-        <Text variant="smallStrong" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="smallStrong"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}

@@ -1,5 +1,5 @@
 import type { LessonView } from '@/features/preferences/preferencesStore';
-import { runProgram } from '@/lib/pseudocode';
+import { runProgram, type Run } from '@/lib/pseudocode';
 import { alignLines, hasLinksForAllOutput } from '@/lib/pseudocode/alignment/alignLines';
 
 export type OutputPreview = { kind: 'output' | 'message'; text: string };
@@ -10,11 +10,7 @@ export interface ViewAnalysis {
   outputPreview: OutputPreview | null;
 }
 
-function createOutputPreview({
-  status,
-  output,
-  error,
-}: ReturnType<typeof runProgram>): OutputPreview | null {
+function createOutputPreview({ status, output, error }: Run): OutputPreview | null {
   if (status === 'awaitingInput') return { kind: 'message', text: 'Step through to enter input' };
   if (error) {
     return {
@@ -31,7 +27,7 @@ export function analyzeProgram(
   python: string
 ): Record<LessonView, ViewAnalysis> | null {
   const run = runProgram(algorithm);
-  if (run.steps.length === 0 && run.status !== 'awaitingInput') return null;
+  if (run.steps.length === 0) return null;
 
   const links = alignLines(algorithm, python);
   const outputPreview = createOutputPreview(run);
@@ -45,8 +41,9 @@ export function analyzeProgram(
       outputPreview,
     },
     python: {
+      // Reversed, so that a Python line with several links maps to the first.
       counterpartLineNumbers: new Map(
-        links.map(link => [link.pythonLineNumber, link.algorithmLineNumber])
+        links.map(link => [link.pythonLineNumber, link.algorithmLineNumber] as const).reverse()
       ),
       outputPreview: appliesToPython ? outputPreview : null,
     },

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { describeStep, MAX_INPUT_LENGTH, type Run } from '@/lib/pseudocode';
+import { StepSentence } from './StepSentence';
+import { ValueField } from './ValueField';
+
+interface Props {
+  /** A run whose last step is waiting for input. */
+  run: Run;
+  isOpen: boolean;
+  onSubmit: (line: string) => void;
+  onCancel: () => void;
+}
+
+export function InputPrompt({ run, isOpen, onSubmit, onCancel }: Props) {
+  const [text, setText] = useState('');
+  // Programs usually print a question just before they read its answer.
+  const lastOutputLine = run.output.trimEnd().split('\n').at(-1);
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onCancel}>
+      <Text role="heading" variant="heading">
+        <StepSentence segments={describeStep(run, run.steps.length - 1).segments} />
+      </Text>
+      {lastOutputLine ? (
+        <Text variant="code" color="textMuted" numberOfLines={4}>
+          {lastOutputLine}
+        </Text>
+      ) : null}
+      <ValueField
+        label="Value"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => onSubmit(text)}
+        maxLength={MAX_INPUT_LENGTH}
+        enterKeyHint="done"
+        autoFocus
+      />
+      <Button label="Enter" onPress={() => onSubmit(text)} />
+    </Sheet>
+  );
+}

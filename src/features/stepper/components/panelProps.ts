@@ -1,0 +1,9 @@
+import type { Run } from '@/lib/pseudocode';
+
+export interface PanelProps {
+  run: Run;
+  stepIndex: number;
+  /** The size of the visible area. */
+  width: number;
+  height: number;
+}
