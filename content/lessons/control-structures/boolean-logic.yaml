@@ -75,7 +75,7 @@ questions:
   - prompt: '`a` is `TRUE` and `b` is `FALSE`. Which of these is true?'
     correctAnswer: '`a AND (NOT b)`'
     incorrectAnswers: ['`(NOT a) OR b`', '`NOT (a OR b)`', '`(NOT a) AND b`']
-    explanation: '`NOT b` is true, so both sides of that `AND` are true. In the others, `NOT` turns a true value into false and nothing else is true.'
+    explanation: '`NOT b` is true, so both sides of that `AND` are true. `NOT a` and `b` are both false, so neither `AND` nor `OR` makes them true. `NOT` also turns the true `a OR b` into false.'
   - prompt: Which condition is true for marks from 1 to 10, and for no others?
     correctAnswer: '`mark ≥ 1 AND mark ≤ 10`'
     incorrectAnswers:

@@ -49,6 +49,8 @@ explanationMd: |
 
   ## Three conversions
 
+  The value to convert goes between the brackets.
+
   - `INT("15")` gives `15`. In Python, use `int`.
   - `REAL("1.5")` gives `1.5`. In Python, use `float`.
   - `STRING(15)` gives `"15"`. In Python, use `str`.

@@ -45,7 +45,7 @@ explanationMd: |
 
   ## One program, written twice
 
-  The Algorithm view is **pseudocode**, a notation for explaining a program to people. The other view is **Python**, a programming language that you can run on a computer. It writes `←` as `=` and `OUTPUT` as `print`.
+  The Algorithm view is **pseudocode**, a notation for explaining a program to people. The other view is **Python**, a programming language that you can run on a computer. It writes `←` as `=` and `OUTPUT` as `print`, with brackets around the values to show.
 
   A line that starts with `//` in pseudocode, or `#` in Python, is a **comment**: a note for the reader, which the computer skips.
 
