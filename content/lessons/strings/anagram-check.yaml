@@ -53,7 +53,7 @@ explanationMd: |
 
   Could the letter tiles for one phrase spell another, with none left over? If so, the two are **anagrams**. There is no need to try any rearrangements. All that matters is how many of each tile you have.
 
-  Make a tally for each phrase in a dictionary, with a character as the key and its count as the value. Capitals are lowered, and anything other than a letter or digit is skipped.
+  Make a tally for each phrase in a dictionary, with a character as the key and its count as the value. Capitals count as small letters, and anything other than a letter or digit is skipped.
 
   ```text
   Tea set  t:2 e:2 a:1 s:1
@@ -78,7 +78,7 @@ questions:
   - prompt: What does `CountCharacters("A la la")` return?
     correctAnswer: '`{"a": 3, "l": 2}`'
     incorrectAnswers: ['`{"a": 2, "l": 2}`', '`{"A": 1, "l": 2, "a": 2}`', '`{"a": 3, " ": 2, "l": 2}`']
-    explanation: The capital A is lowered and counted with the other two. Spaces never reach the dictionary.
+    explanation: The capital A is put in lower case and counted with the other two. Spaces never reach the dictionary.
   - prompt: A book has a million characters, all from a to z. At most how many entries does its tally need?
     correctAnswer: '26'
     incorrectAnswers: ['20', '676', '1,000,000']

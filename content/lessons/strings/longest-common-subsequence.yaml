@@ -89,7 +89,7 @@ explanationMd: |
 
   `dp[i][j]` is the best length for the first `i` characters of `a` and the first `j` of `b`. Row 0 and column 0 stand for an empty prefix, so they stay 0.
 
-  - If the two prefixes end in the same character, it extends the answer without it: take the **diagonal** cell plus 1.
+  - If the two prefixes end in the same character, add it to the best answer that came before it: take the **diagonal** cell plus 1.
   - Otherwise at least one of those endings goes unused: take the larger of the cells **above** and to the **left**.
 
   ```text

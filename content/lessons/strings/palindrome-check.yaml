@@ -52,7 +52,7 @@ explanationMd: |
 
   A **palindrome** reads the same in both directions, like `level` or `1221`. Its first character matches its last, its second matches its second last, and so on. Put one index at each end and move them towards each other, checking a pair at a time.
 
-  Phrases are judged on their letters and digits alone. `IS_ALNUM`, Python's `isalnum()`, is true for exactly those, so an index steps over anything else. Both characters are lowered before they are compared.
+  Phrases are judged on their letters and digits alone. `IS_ALNUM`, Python's `isalnum()`, is true for exactly those, so an index steps over anything else. Both characters are put in lower case before they are compared.
 
   For `Top spot!`:
 

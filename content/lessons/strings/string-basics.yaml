@@ -66,7 +66,7 @@ explanationMd: |
 
   A **substring**, or slice, runs from `start` up to but not including `end`. The slice from 3 to 7 takes indexes 3, 4, 5 and 6, which spell `flow`. Its length is simply `end - start`.
 
-  Python writes this as `word[3:7]`. Leave out a number to go to the edge: `word[:3]` is `sun` and `word[3:]` is `flower`. Python can also count backwards, so `word[-1]` is the usual way to get the last character.
+  Python writes this as `word[3:7]`. Leave out a number to go to the edge: `word[:3]` is `sun` and `word[3:]` is `flower`. A slice that runs past the end is quietly cut short, so this program checks its bounds first. Python can also count backwards, so `word[-1]` is the usual way to get the last character.
 
   > Some pseudocode has a `SUBSTRING` or `MID` that takes a start and a *length*, and some counts from 1. Check the definition before you answer a question.
 

@@ -97,7 +97,7 @@ explanationMd: |
 
   ## Why it is rarely used
 
-  Sending a gigabyte in secret means first sharing a gigabyte of key in secret. Practical systems use ciphers such as AES, whose short keys are possible to search in theory but would take far too long.
+  Sending a gigabyte in secret means first sharing a gigabyte of key in secret. Practical systems use ciphers such as AES, whose keys are short. An attacker could try every one in theory, but it would take far too long.
 questions:
   - prompt: The message bits `1100` are encrypted with the key bits `1010`. What is the result?
     correctAnswer: '`0110`'
