@@ -30,7 +30,7 @@ algorithm: |
     RETURN ones MOD 2
   END
 
-  // Neither has its final digit yet.
+  // Omit the check digit and parity bit.
   code ← "5012348"
   bits ← "1000011"
 
@@ -66,7 +66,7 @@ python: |
       return ones % 2
 
 
-  # Neither has its final digit yet.
+  # Omit the check digit and parity bit.
   code = "5012348"
   bits = "1000011"
 
@@ -119,7 +119,7 @@ questions:
     incorrectAnswers:
       - To show which of the digits has been misread
       - To give every product its own check digit
-    explanation: A plain sum is the same in any order. With weights, 12 contributes 3 + 2 = 5, whereas 21 contributes 6 + 1 = 7.
+    explanation: A plain sum is the same in any order. Weighted by 3 and 1, the pair 12 contributes 3 + 2 = 5, whereas 21 contributes 6 + 1 = 7.
   - prompt: A byte sent with even parity arrives as `01100101`. What can the receiver conclude?
     correctAnswer: No bits flipped, or an even number did
     incorrectAnswers:

@@ -128,7 +128,7 @@ explanationMd: |
 
   With half the slots free, a search reads fewer than three records on average, however big the file is, and holds just one in memory. As the file fills, the trails lengthen until a search may visit every slot.
 
-  Deleting needs care too. Blank out product 24 and the search for 38 stops early. Mark the slot as *deleted* instead, so that searches carry on past it. Python's `dbm` module handles all of this for you.
+  Deleting needs care too. Blank out product 24 and the search for 38 stops early. Mark the slot as *deleted* instead, so that searches carry on past it. Real programs leave such details to `dbm` or `sqlite3`.
 questions:
   - prompt: An empty file has slots 0 to 6, the hash `key MOD 7` and linear probing. Keys 12, 20 and 19 are stored in that order. Where does 19 go?
     correctAnswer: Slot 0

@@ -119,7 +119,7 @@ explanationMd: |
 
   ## When the answer does not fit
 
-  Try 100 + 50. The result is `10010110`, which means -106. This is **overflow**, and you can spot it because two numbers of the same sign have produced the opposite sign. A discarded carry is no evidence: 45 + -18 had one and was right.
+  Try 100 + 50. The result is `10010110`, which means -106. This is **overflow**, and you can spot it because two numbers of the same sign have produced the opposite sign. A discarded carry alone does not mean overflow: the sum above had one and was right.
 
   > Python's integers grow as needed and never overflow, so `bin(-18)` is just `-0b10010`. To see the byte, use `f"{-18 & 0xFF:08b}"`.
 questions:
