@@ -94,7 +94,7 @@ explanationMd: |
   5  from 60   [70]
   ```
 
-  Everything in one bucket is smaller than everything in the next. Only two little pairs remain out of order. Insertion sort fixes those, and joining the buckets from first to last gives the answer.
+  Everything in one bucket is smaller than everything in the next. Only two little pairs remain out of order. Insertion sort fixes those, and joining the buckets from first to last gives the answer. Python joins them with `extend`, because its `+` would copy the result each time.
 
   ## Trouble at the edges
 

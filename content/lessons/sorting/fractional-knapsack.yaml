@@ -33,8 +33,10 @@ algorithm: |
   END
 
   // Each item is (name, weight, value).
-  items ← [("rice", 6, 12), ("tea", 4, 36),
-           ("cocoa", 5, 30), ("nuts", 3, 24)]
+  items ← [("rice", 6.0, 12),
+           ("tea", 4.0, 36),
+           ("cocoa", 5.0, 30),
+           ("nuts", 3.0, 24)]
   capacity ← 10.0
 
   TRY
@@ -65,8 +67,10 @@ python: |
 
 
   # Each item is (name, weight, value).
-  items = [("rice", 6, 12), ("tea", 4, 36),
-           ("cocoa", 5, 30), ("nuts", 3, 24)]
+  items = [("rice", 6.0, 12),
+           ("tea", 4.0, 36),
+           ("cocoa", 5.0, 30),
+           ("nuts", 3.0, 24)]
   capacity = 10.0
 
   try:
@@ -117,8 +121,8 @@ questions:
     explanation: Empty space earns nothing. Items with lower ratios may be worth more overall if they use the bag more fully.
 testCases:
   - expectedOutput: |
-      Take 4 kg of tea
-      Take 3 kg of nuts
+      Take 4.0 kg of tea
+      Take 3.0 kg of nuts
       Take 3.0 kg of cocoa
       Total value: 78.0
   - inputs: { capacity: '2.5' }

@@ -73,7 +73,7 @@ explanationMd: |
 
   Read the list as a binary tree in which index `i` has children at `2 * i + 1` and `2 * i + 2`. The tree is a **max-heap** when no child is larger than its parent, which puts the maximum at index 0.
 
-  *Sifting down* repairs a parent that is too small: swap it with its larger child, and repeat until neither child beats it.
+  *Sifting down* repairs a parent that is too small: swap it with its larger child, and repeat until neither child is larger.
 
   ## Phase one: build
 

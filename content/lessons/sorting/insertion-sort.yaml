@@ -75,7 +75,7 @@ questions:
     correctAnswer: '`[2, 1, 4, 3]`'
     incorrectAnswers: ['`[2, 3, 4, 1]`', '`[4, 1, 2, 3]`', '`[4, 3, 2, 1]`']
     explanation: There is one shift for every pair in the wrong order. This list has two such pairs, the reversed list has six and the others have three.
-  - prompt: The last step writes `items[i]` instead of the saved `key`. What does `[9, 2]` become?
+  - prompt: After shifting, a faulty insertion sort inserts `items[i]` instead of the saved `key`. What does `[9, 2]` become?
     correctAnswer: '`[9, 9]`'
     incorrectAnswers: ['`[2, 9]`', '`[2, 2]`', '`[9, 2]`']
     explanation: Shifting 9 to the right has already overwritten `items[i]`, so the 9 is copied back and the 2 is gone.

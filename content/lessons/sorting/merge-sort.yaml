@@ -88,7 +88,7 @@ explanationMd: |
 
   > `SLICE(items, 0, mid)` is `items[:mid]` in Python. Both leave out index `mid`, so the halves never share an item.
 
-  ## n items on log n levels
+  ## Counting the levels
 
   Sixteen items can be halved four times, giving four levels of merging. The merges on one level handle each item once between them. That makes O(n log n) in total, whether the input is shuffled, reversed or sorted. The price is O(n) extra memory for the merged lists.
 

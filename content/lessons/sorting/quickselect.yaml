@@ -109,7 +109,7 @@ questions:
     incorrectAnswers: [8 and 9, 8 and 3, 1 and 5]
     explanation: The pivot lands at index 2. The 2nd smallest belongs at index 1, so only the values smaller than 5 are still candidates.
   - prompt: Why is quickselect faster than quick sort on average?
-    correctAnswer: It continues on just one side of each pivot
+    correctAnswer: It follows only one side of each pivot
     incorrectAnswers:
       - It partitions without reading every item
       - It always chooses the median as its pivot

@@ -107,7 +107,7 @@ explanationMd: |
 
   To get the tens of 352, `DIV 10` drops the ones to leave 35, and `MOD 10` keeps the 5. Python writes these as `//` and `%`. Short numbers need no padding: the hundreds digit of 47 comes out as 0.
 
-  > This version accepts only whole numbers from 0 up. `-12 MOD 10` is 8, so a negative number would land in a misleading bucket.
+  > This version accepts only whole numbers from 0 up. `-12 MOD 10` is 8, so -12 would be dealt as though it ended in 8.
 
   ## Digits decide the cost
 
@@ -121,7 +121,7 @@ questions:
     correctAnswer: '4'
     incorrectAnswers: ['1', '3', '7']
     explanation: There is one pass for each digit of the largest value, 2048. The number of items makes no difference.
-  - prompt: The passes are run the wrong way round, tens first and then ones. What does `[21, 19, 12]` become?
+  - prompt: Radix sort's passes are run the wrong way round, tens first and then ones. What does `[21, 19, 12]` become?
     correctAnswer: '`[21, 12, 19]`'
     incorrectAnswers: ['`[12, 19, 21]`', '`[19, 12, 21]`', '`[21, 19, 12]`']
     explanation: The final pass orders the values by their last digits, 1, 2 and 9. With no ties, nothing of the tens pass remains.

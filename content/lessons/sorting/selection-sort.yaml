@@ -76,7 +76,7 @@ questions:
     correctAnswer: '10'
     incorrectAnswers: ['4', '20', '25']
     explanation: It cannot know that a value is the smallest without checking all those after it, so it still makes 4 + 3 + 2 + 1.
-  - prompt: The scan tests `items[j] < items[i]` by mistake. Which value does the first pass put at the front of `[6, 1, 4, 9]`?
+  - prompt: The scan for the minimum tests `items[j] < items[i]` by mistake. Which value does the first pass put at the front of `[6, 1, 4, 9]`?
     correctAnswer: '4'
     incorrectAnswers: ['1', '6', '9']
     explanation: Both 1 and 4 are less than 6, so both overwrite `min_index`. The 4 comes later and wins.

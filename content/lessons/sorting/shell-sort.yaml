@@ -69,7 +69,7 @@ explanationMd: |
   . . 8 . . 2 .   . . 2 . . 8 .
   ```
 
-  That gives `[1, 6, 2, 3, 7, 8, 9]` in four shifts. Then the gap is halved to 1, and two more shifts finish the job. Plain insertion sort needs 17 for the same list.
+  That gives `[1, 6, 2, 3, 7, 8, 9]` in four shifts. Then the gap is halved to 1, and two more shifts finish the job. Plain insertion sort needs 18 for the same list.
 
   The code does not handle one group after another. It walks `i` along the list and inserts each item into whichever group it belongs to.
 

@@ -71,7 +71,7 @@ explanationMd: |
 
   > A heap is only partly ordered. This one ends as `[9, 12, 15]`, but `[9, 15, 12]` would be just as valid, so the survivors are sorted before they are returned.
 
-  ## Small heap, small bill
+  ## Why not sort everything?
 
   The heap never outgrows k items, so a push or pop costs O(log k), and there is at most one of each per value. For the top 10 of a billion scores you store only 10, and can read the rest from a file as you go. Sorting would need all of them at once.
 
