@@ -74,7 +74,7 @@ explanationMd: |
 
   ## Keeping the numbers small
 
-  With that exponent, the answer has hundreds of millions of digits, so contests and cryptography ask only for its remainder by some **modulus**. With 1000, that is the last three digits: 3¹³ is 1,594,323, and the program prints 323.
+  The billionth power of 3 has hundreds of millions of digits, so contests and cryptography ask only for its remainder by some **modulus**. With 1000, that is the last three digits: 3¹³ is 1,594,323, and the program prints 323.
 
   Taking the remainder early never changes the final remainder. That is why the table shows 561 where 81² is 6561. Reduce **both** products, or `x` will double in length every round and swallow the time you saved. To get the exact power instead, remove `MOD m` from both.
 
