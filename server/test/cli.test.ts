@@ -103,7 +103,7 @@ describe('migrate and import', () => {
 
     expect(await spawnCommand('import', generateDatabaseUrl(), [directory]).result).toMatchObject({
       exitCode: 1,
-      stderr: expect.stringContaining('reverse.yaml: python: is required'),
+      stderr: expect.stringContaining('reverse.yaml: python: a value is required'),
     });
   });
 });

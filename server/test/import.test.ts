@@ -30,6 +30,7 @@ describe('readContent', () => {
     ['a byte order mark', /^/, '\ufeff'],
     ['CRLF line endings', /\n/g, '\r\n'],
     ['CR line endings', /\n/g, '\r'],
+    ['no-break spaces', / /g, '\u00a0'],
     ['a capitalized difficulty', 'easy', '"Easy "'],
   ])('a file with %s reads the same as a clean one', (_name, pattern, replacement) => {
     expect(readLessonValues(editLessonFile(pattern, replacement))).toEqual(readLessonValues());
@@ -56,7 +57,7 @@ describe('readContent', () => {
   });
 
   test.each([
-    [/reverse.yaml: title: is required/, editLessonFile(/title.*/, '')],
+    [/reverse.yaml: title: a value is required/, editLessonFile(/title.*/, '')],
     [/reverse.yaml: order: must be an integer/, editLessonFile('order: 2', 'order: second')],
     [/reverse.yaml: difficulty: /, editLessonFile('easy', 'expert')],
     [/reverse.yaml: Unrecognized key: "videoID"/, editLessonFile('videoId', 'videoID')],

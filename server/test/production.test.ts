@@ -100,9 +100,10 @@ describe('logs', () => {
           level: 30,
           time: expect.any(Number),
           msg: 'request completed',
-          req: { method: 'GET', path: '/v1/lessons' },
-          res: { statusCode: 200 },
-          responseTime: expect.any(Number),
+          method: 'GET',
+          path: '/v1/lessons',
+          status: 200,
+          durationMs: expect.any(Number),
         },
       ]);
   });
@@ -112,7 +113,7 @@ describe('logs', () => {
 
     await api.get('/v1/lessons').set(IDENTIFYING_HEADERS).expect(503);
 
-    await expect.poll(() => logLines.join('')).toContain('"statusCode":503');
+    await expect.poll(() => logLines.join('')).toContain('"status":503');
     expect(logLines.join('')).not.toMatch(/private|\d+\.\d+\.\d+\.\d+/);
   });
 });

@@ -75,6 +75,14 @@ describe('createCompressionCache', () => {
     expect(new Set(bodies).size).toBe(1);
   });
 
+  test('compresses every chunk of a long page in order', async () => {
+    const chunks = Array.from({ length: 101 }, (_value, index) => Buffer.from(`,${index}`));
+
+    const body = await createCompressionCache(PAGE_BYTES).getBody({ etag: 'a', chunks }, 'gzip');
+
+    expect(gunzipSync(body)).toEqual(Buffer.concat(chunks));
+  });
+
   test('caches each encoding separately', async () => {
     const cache = createCompressionCache(10 * PAGE_BYTES);
     const page = createIncompressiblePage('a');

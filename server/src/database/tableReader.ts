@@ -1,20 +1,26 @@
-import { getTableName, sql } from 'drizzle-orm';
+import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { Database } from './connection.js';
 import { DatabaseUnavailableError, describeDatabaseError } from './errors.js';
 import { contentClock, type ContentRow, type ContentTable } from './schema.js';
 
+interface VersionedRow {
+  rowVersion: string;
+  /** Null if the caller listed `rowVersion` as known. */
+  row: ContentRow | null;
+}
+
 export interface TableContents {
-  /** Opaque. Equal versions guarantee equal rows and an equal clock. */
+  /** Opaque. Equal versions guarantee the same table, rows and clock. */
   version: string;
   clock: Date;
   /** Every row, drafts and deleted rows included, in ascending `updatedAt` order. */
-  rows: ContentRow[];
+  rows: VersionedRow[];
 }
 
 export interface TableReader {
   /** Constant time. Resolves to null when `readContents` would refuse the table. */
   readVersion(): Promise<string | null>;
-  readContents(): Promise<TableContents>;
+  readContents(knownRowVersions: string[]): Promise<TableContents>;
 }
 
 /**
@@ -24,12 +30,24 @@ export interface TableReader {
  */
 function buildVersionExpression(table: ContentTable) {
   return sql<string | null>`(
-    SELECT concat_ws('/', ${contentClock.updatedAt}, ${contentClock.revision}, pg_trigger.xmin)
+    SELECT concat_ws(
+      '/', tgrelid, pg_trigger.xmin, ${contentClock.revision},
+      extract(epoch FROM ${contentClock.updatedAt})
+    )
     FROM pg_trigger
     WHERE tgrelid = to_regclass(${getTableName(table)})
       AND tgname = 'advance_clock'
       AND tgenabled <> 'D'
   )`;
+}
+
+/** `updated_at` alone can recur with different content after a restore, hence xmin. */
+function buildRowVersionsSubquery(database: Database, table: ContentTable) {
+  const rowVersion = sql<string | null>`concat_ws('/', ${table.id}, ${table.updatedAt}, xmin)`;
+  return database
+    .select({ id: table.id, updatedAt: table.updatedAt, rowVersion: rowVersion.as('row_version') })
+    .from(table)
+    .as('row_versions');
 }
 
 function throwUnavailable(cause: unknown): never {
@@ -39,6 +57,8 @@ function throwUnavailable(cause: unknown): never {
 export function createTableReader(database: Database, table: ContentTable): TableReader {
   const tableName = getTableName(table);
   const version = buildVersionExpression(table);
+  const rowVersions = buildRowVersionsSubquery(database, table);
+  const { rowVersion } = rowVersions;
   const versionQuery = database
     .select({ version })
     .from(contentClock)
@@ -50,13 +70,15 @@ export function createTableReader(database: Database, table: ContentTable): Tabl
       return result?.version ?? null;
     },
 
-    async readContents() {
+    async readContents(knownRowVersions) {
+      const isUnknown = sql`${rowVersion} <> ALL (${sql.param(knownRowVersions)}::text[])`;
       // One statement, so the clock and the rows come from one snapshot.
       const results = await database
-        .select({ version, clock: contentClock.updatedAt, row: table })
+        .select({ version, clock: contentClock.updatedAt, rowVersion, row: table })
         .from(contentClock)
-        .leftJoin(table, sql`true`)
-        .orderBy(table.updatedAt, table.id)
+        .leftJoin(rowVersions, sql`true`)
+        .leftJoin(table, and(eq(table.id, rowVersions.id), isUnknown))
+        .orderBy(rowVersions.updatedAt, rowVersions.id)
         .catch(throwUnavailable);
       const [firstResult] = results;
       if (!firstResult?.version) {
@@ -67,7 +89,8 @@ export function createTableReader(database: Database, table: ContentTable): Tabl
       return {
         version: firstResult.version,
         clock: firstResult.clock,
-        rows: results.map(result => result.row).filter(row => row !== null),
+        // An empty table yields one result that holds only the clock.
+        rows: results.flatMap(({ rowVersion, row }) => (rowVersion ? [{ rowVersion, row }] : [])),
       };
     },
   };

@@ -3,7 +3,11 @@ import { parseDocument } from 'yaml';
 import { z } from 'zod';
 
 function parseYaml(bytes: Buffer): unknown {
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
+  const text = new TextDecoder('utf-8', { fatal: true })
+    .decode(bytes)
+    .replace(/\r\n?/g, '\n')
+    // Text copied from a web page has no-break spaces, which are syntax errors in YAML and Python.
+    .replaceAll('\u00a0', ' ');
   // The failsafe schema keeps answers such as 1.0, 007 and True as the text that was typed.
   const document = parseDocument(text, { schema: 'failsafe', customTags: ['null'] });
   const [problem] = [...document.errors, ...document.warnings];
@@ -21,7 +25,8 @@ export function readYamlFile<Output>(filePath: string, schema: z.ZodType<Output>
   }
 
   const result = schema.safeParse(value, {
-    error: issue => (issue.input === undefined ? 'is required' : undefined),
+    error: issue =>
+      issue.input === undefined || issue.input === null ? 'a value is required' : undefined,
   });
   if (!result.success) {
     const messages = result.error.issues.map(issue =>

@@ -17,7 +17,8 @@ export function createSnapshotLoader(reader: TableReader): SnapshotLoader {
 
   return batchCalls(async () => {
     if (!snapshot || snapshot.version !== (await reader.readVersion())) {
-      snapshot = buildSnapshot(await reader.readContents());
+      const contents = await reader.readContents([...(snapshot?.entries.keys() ?? [])]);
+      snapshot = buildSnapshot(contents, snapshot);
     }
     return snapshot;
   });

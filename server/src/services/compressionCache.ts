@@ -4,12 +4,16 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Page } from './snapshot.js';
 
-// The default quality, 11, takes seconds on a large catalog, and every edit would pay for it.
-const BROTLI_QUALITY = 6;
+// Each input and output chunk waits for a turn of the event loop, so both are large.
+const ITEMS_PER_INPUT_CHUNK = 20;
+const OUTPUT_CHUNK_BYTES = 64 * 1024;
+
+// The defaults take seconds and tens of megabytes on a large catalog, after every edit.
+const BROTLI_PARAMS = { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 19 };
 
 const COMPRESSOR_FACTORIES = {
-  br: () => createBrotliCompress({ params: { [constants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } }),
-  gzip: () => createGzip(),
+  br: () => createBrotliCompress({ chunkSize: OUTPUT_CHUNK_BYTES, params: BROTLI_PARAMS }),
+  gzip: () => createGzip({ chunkSize: OUTPUT_CHUNK_BYTES }),
 };
 
 export type Encoding = keyof typeof COMPRESSOR_FACTORIES;
@@ -19,8 +23,14 @@ export interface CompressionCache {
   getBody(page: Page, encoding: Encoding): Promise<Buffer>;
 }
 
+function* joinChunks(chunks: Buffer[]): Generator<Buffer> {
+  for (let index = 0; index < chunks.length; index += ITEMS_PER_INPUT_CHUNK) {
+    yield Buffer.concat(chunks.slice(index, index + ITEMS_PER_INPUT_CHUNK));
+  }
+}
+
 async function compressPage(page: Page, encoding: Encoding): Promise<Buffer> {
-  const compressor = Readable.from(page.chunks).pipe(COMPRESSOR_FACTORIES[encoding]());
+  const compressor = Readable.from(joinChunks(page.chunks)).pipe(COMPRESSOR_FACTORIES[encoding]());
   return Buffer.concat(await compressor.toArray());
 }
 
