@@ -98,7 +98,7 @@ explanationMd: |
 
   ## Full or empty?
 
-  Once E has joined, the queue is full and `rear` is one slot behind `front`. Remove all four items and `front` makes a complete lap, ending just where it began. The pointers alone cannot tell full from empty, which is why the program keeps `count`. Another common design always leaves one slot unused.
+  Just after E joins, the queue is full and `rear` is one slot behind `front`. Remove all four items and `front` makes a complete lap, ending just where it began. The pointers alone cannot tell full from empty, which is why the program keeps `count`. Another common design always leaves one slot unused.
 
   Keyboards, audio players and network cards buffer their data this way, because the memory is set aside once and never grows.
 

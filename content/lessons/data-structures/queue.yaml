@@ -75,7 +75,7 @@ explanationMd: |
 
   ## Opening both ends
 
-  A **deque**, pronounced "deck", is a double-ended queue. It also lets you add at the front and remove from the back. Our printer uses one to rush an urgent job through, and the other to cancel the job at the back of the line.
+  A **deque**, pronounced "deck", is a double-ended queue. It also lets you add at the front and remove from the back. Our printer puts an urgent job at the front, and can cancel the job at the back.
 
   The front is on the left:
 
