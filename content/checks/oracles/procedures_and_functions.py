@@ -1,10 +1,10 @@
 def generate_inputs(rng):
-    return {"across": rng.randint(1, 9), "down": rng.randint(1, 9)}
+    return {"columns": rng.randint(1, 9), "rows": rng.randint(1, 9)}
 
 
-def print_expected_output(across, down):
+def print_expected_output(columns, rows):
     """The area is the cell count, and the second box is the transpose of the first."""
-    rows = ["".ljust(across, "#")] * down
-    print(*rows, sep="\n")
-    print("Area:", "".join(rows).count("#"))
-    print(*map("".join, zip(*rows)), sep="\n")
+    lines = ["".ljust(columns, "#")] * rows
+    print(*lines, sep="\n")
+    print("Area:", "".join(lines).count("#"))
+    print(*map("".join, zip(*lines)), sep="\n")

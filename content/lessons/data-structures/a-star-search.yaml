@@ -31,10 +31,11 @@ algorithm: |
         CONTINUE // A stale entry
       ENDIF
       FOR EACH neighbor IN GET(graph, node, {}) DO
-        total ← g[node] + graph[node][neighbor]
-        IF total < g[node] THEN
+        weight ← graph[node][neighbor]
+        IF weight < 0 THEN
           RAISE "Negative weight"
         ENDIF
+        total ← g[node] + weight
         IF total < GET(g, neighbor, INFINITY) THEN
           g[neighbor] ← total
           came_from[neighbor] ← node
@@ -93,9 +94,10 @@ python: |
           if f > g[node] + h.get(node, 0):
               continue  # A stale entry
           for neighbor in graph.get(node, {}):
-              total = g[node] + graph[node][neighbor]
-              if total < g[node]:
+              weight = graph[node][neighbor]
+              if weight < 0:
                   raise ValueError("Negative weight")
+              total = g[node] + weight
               if total < g.get(neighbor, inf):
                   g[neighbor] = total
                   came_from[neighbor] = node

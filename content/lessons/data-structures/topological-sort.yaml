@@ -123,7 +123,7 @@ explanationMd: |
 
   If two jobs wait for each other, directly or through others, neither count can reach zero. The queue runs dry with nodes left over. Always compare the lengths at the end, or you will quietly return a plan with jobs missing. Only a **directed acyclic graph**, or DAG, can be sorted.
 
-  Nothing is ever compared for size, so this is faster than ordinary sorting. Each node is queued once, and each edge is counted up once and down once, for O(V + E) time.
+  Despite the name, no two nodes are ever compared. Each node is queued once, and each edge is counted up once and down once, for O(V + E) time.
 
   > Python has `graphlib.TopologicalSorter`, but it expects each node to list its *prerequisites*. Give it this lesson's graph unchanged and the order comes out backwards.
 questions:

@@ -10,21 +10,21 @@ spaceComplexity: O(amount)
 algorithm: |
   ALGORITHM CoinChange(coins, amount)
   BEGIN
-    fewest ← [0] + [INFINITY] * amount
+    minimum ← [0] + [INFINITY] * amount
     FOR total ← 1 TO amount DO
       FOR EACH coin IN coins DO
         IF coin ≤ total THEN
-          count ← fewest[total - coin] + 1
-          IF count < fewest[total] THEN
-            fewest[total] ← count
+          count ← minimum[total - coin] + 1
+          IF count < minimum[total] THEN
+            minimum[total] ← count
           ENDIF
         ENDIF
       ENDFOR
     ENDFOR
-    IF fewest[amount] = INFINITY THEN
+    IF minimum[amount] = INFINITY THEN
       RAISE "No exact change"
     ENDIF
-    RETURN fewest[amount]
+    RETURN minimum[amount]
   END
 
   coins ← [1, 3, 4]
@@ -45,16 +45,16 @@ python: |
 
 
   def coin_change(coins, amount):
-      fewest = [0] + [inf] * amount
+      minimum = [0] + [inf] * amount
       for total in range(1, amount + 1):
           for coin in coins:
               if coin <= total:
-                  count = fewest[total - coin] + 1
-                  if count < fewest[total]:
-                      fewest[total] = count
-      if fewest[amount] == inf:
+                  count = minimum[total - coin] + 1
+                  if count < minimum[total]:
+                      minimum[total] = count
+      if minimum[amount] == inf:
           raise ValueError("No exact change")
-      return fewest[amount]
+      return minimum[amount]
 
 
   coins = [1, 3, 4]
@@ -74,18 +74,18 @@ explanationMd: |
 
   ## What was the last coin?
 
-  Any payment ends with *some* coin. Take that coin away, and what is left should be the best way to pay a smaller amount. So let `fewest[total]` be the least number of coins that make `total`, and fill it in from the bottom up:
+  Any payment ends with *some* coin. Take that coin away, and what is left should be the best way to pay a smaller amount. So let `minimum[total]` be the least number of coins that make `total`, and fill it in from the bottom up:
 
   ```text
-  total   0 1 2 3 4 5 6
-  fewest  0 1 2 1 1 2 2
+  total    0 1 2 3 4 5 6
+  minimum  0 1 2 1 1 2 2
   ```
 
   For 6 there are three candidates:
 
-  - End with a 1: `fewest[5] + 1` is 3.
-  - End with a 3: `fewest[3] + 1` is **2**.
-  - End with a 4: `fewest[2] + 1` is 3.
+  - End with a 1: `minimum[5] + 1` is 3.
+  - End with a 3: `minimum[3] + 1` is **2**.
+  - End with a 4: `minimum[2] + 1` is 3.
 
   Every cell tries every kind of coin once, so the work is the amount times the number of kinds. Amounts serve as indexes, which means money must be counted in whole pence, not in pounds.
 
@@ -98,13 +98,13 @@ questions:
   - prompt: With unlimited coins worth 1, 5 and 7, what is the fewest needed to pay exactly 10?
     correctAnswer: '2'
     incorrectAnswers: ['3', '4', '6']
-    explanation: Ending with a 5 costs `fewest[5] + 1`, which is 2. Taking the 7 first would need three 1s as well.
+    explanation: Ending with a 5 costs `minimum[5] + 1`, which is 2. Taking the 7 first would need three 1s as well.
   - prompt: Why is the coin table filled from small amounts to large ones?
     correctAnswer: Each answer is built on those for smaller amounts
     incorrectAnswers:
       - Small coins have to be tried before the larger coins
       - It stops any coin from being used more than once
-    explanation: A cell reads `fewest[total - coin]`, which must already be final. The coins themselves can be tried in any order, and reused freely.
+    explanation: A cell reads `minimum[total - coin]`, which must already be final. The coins themselves can be tried in any order, and reused freely.
   - prompt: Every cell of the coin table starts at 0 instead of infinity. What is the result for coins 1, 3 and 4 and an amount of 6?
     correctAnswer: '0'
     incorrectAnswers: ['1', '2', '6']

@@ -12,8 +12,8 @@ algorithm: |
     IF n = 0 THEN
       RETURN 1 // Base case
     ENDIF
-    smaller ← Factorial(n - 1)
-    RETURN n * smaller
+    subresult ← Factorial(n - 1)
+    RETURN n * subresult
   END
 
   number ← 4
@@ -27,8 +27,8 @@ python: |
   def factorial(n):
       if n == 0:
           return 1  # Base case
-      smaller = factorial(n - 1)
-      return n * smaller
+      subresult = factorial(n - 1)
+      return n * subresult
 
 
   number = 4
@@ -71,7 +71,7 @@ explanationMd: |
 
   ## Shorter ways
 
-  `smaller` is there so that you can watch each answer come back. Most programmers write `return n * factorial(n - 1)`. A loop does the same job without the growing stack, and `math.factorial(n)` is ready-made.
+  `subresult` is there so that you can watch each answer come back. Most programmers write `return n * factorial(n - 1)`. A loop does the same job without the growing stack, and `math.factorial(n)` is ready-made.
 questions:
   - prompt: With a base case of `n = 0`, which call is the first to return when you run `Factorial(3)`?
     correctAnswer: '`Factorial(0)`'

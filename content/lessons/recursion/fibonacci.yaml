@@ -69,7 +69,7 @@ explanationMd: |
 
   ## Let Python remember
 
-  A decorator can do the bookkeeping:
+  Write `@cache` above a function, and its results are stored for you:
 
   ```python
   from functools import cache

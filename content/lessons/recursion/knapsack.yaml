@@ -19,8 +19,8 @@ algorithm: |
       // Start by leaving the item out
       APPEND(best, COPY(best[i - 1]))
       FOR w ← weight TO capacity DO
-        take ← best[i - 1][w - weight] + value
-        best[i][w] ← MAX(best[i][w], take)
+        total ← best[i - 1][w - weight] + value
+        best[i][w] ← MAX(best[i][w], total)
       ENDFOR
     ENDFOR
     RETURN best
@@ -60,8 +60,8 @@ python: |
           # Start by leaving the item out
           best.append(best[i - 1].copy())
           for w in range(weight, capacity + 1):
-              take = best[i - 1][w - weight] + value
-              best[i][w] = max(best[i][w], take)
+              total = best[i - 1][w - weight] + value
+              best[i][w] = max(best[i][w], total)
       return best
 
 

@@ -26,12 +26,12 @@ algorithm: |
       ENDIF
     ENDFOR
     // Follow the links back from the end
-    chain ← []
+    sequence ← []
     WHILE end ≠ NULL DO
-      APPEND(chain, items[end])
+      APPEND(sequence, items[end])
       end ← previous[end]
     ENDWHILE
-    RETURN REVERSED(chain)
+    RETURN REVERSED(sequence)
   END
 
   numbers ← [5, 2, 8, 3, 6, 9, 4]
@@ -51,11 +51,11 @@ python: |
           if end is None or length[i] > length[end]:
               end = i
       # Follow the links back from the end
-      chain = []
+      sequence = []
       while end is not None:
-          chain.append(items[end])
+          sequence.append(items[end])
           end = previous[end]
-      return list(reversed(chain))
+      return list(reversed(sequence))
 
 
   numbers = [5, 2, 8, 3, 6, 9, 4]

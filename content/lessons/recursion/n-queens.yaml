@@ -114,7 +114,7 @@ explanationMd: |
 
   ## Giving up early pays
 
-  With one queen per column there are n! arrangements, and a call makes up to n² comparisons. The real work is far below that bound, because one clash rules out every board that begins the same way. It still grows steeply, so stay at 9 or below when stepping through.
+  With one queen per column there are n! arrangements, and a call makes up to n² comparisons. The real work is far below that bound, because one clash rules out every board that begins the same way. It still grows steeply, so stay at 10 or below when stepping through.
 
   > Undo *everything* you did before trying the next square. A queen left in `queens` goes on attacking squares that are really free.
 

@@ -1,5 +1,5 @@
 title: Subsets by backtracking
-summary: Take it or leave it, item by item, to list every possible selection.
+summary: Find every possible selection by taking or leaving each item.
 difficulty: medium
 order: 9
 tags: [power set, powerset, combinations, include exclude, recursion, interview, competitive]

@@ -93,7 +93,7 @@ questions:
     correctAnswer: '63'
     incorrectAnswers: ['37', '62', '93']
     explanation: The top five move aside in 31, the largest disc moves once, and the five come back in another 31.
-  - prompt: The first recursive call is mistakenly written `MoveTower(n - 1, source, target, spare)`. What goes wrong with two discs?
+  - prompt: The first recursive call is mistakenly written `MoveTower(n - 1, source, target, spare)`. What goes wrong first with two discs?
     correctAnswer: The large disc is put on top of the small one
     incorrectAnswers:
       - The calls never get as far as the base case
