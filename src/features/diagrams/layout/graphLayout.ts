@@ -1,0 +1,82 @@
+import { clamp, getMaximum, removeDuplicates } from '../collections';
+import type { NodeDiagram } from '../model/types';
+import { connectNodes, createLoop } from './curves';
+import { centerRectangle, type Point } from './geometry';
+import { listEmbeddings, positionGraph, type IndexPair } from './graphPositions';
+import { createNodeScene } from './nodeScene';
+import { createLabel, measureText, type LayoutFactory } from './scene';
+
+const MAX_NODE_WIDTH = 76;
+const OPPOSITE_EDGE_BEND = 26;
+const LOOP_MARGIN = 28;
+const BADGE_MARGIN = 8;
+
+/** Positions are computed once, for every node and edge that the run ever has. */
+export const createGraphLayout: LayoutFactory<NodeDiagram> = (samples, width) => {
+  const allNodes = samples.flatMap(sample => sample.diagram.nodes);
+  const allEdges = samples.flatMap(sample => sample.diagram.edges);
+  const ids = removeDuplicates(allNodes.map(node => node.id));
+  const pairsByKey = new Map<string, IndexPair>();
+  for (const { sourceId, targetId } of allEdges) {
+    const indexes = [ids.indexOf(sourceId), ids.indexOf(targetId)];
+    const pair = [Math.min(...indexes), Math.max(...indexes)] as const;
+    if (sourceId !== targetId) pairsByKey.set(pair.join(), pair);
+  }
+  const pairs = [...pairsByKey.values()];
+  const labelWidth =
+    measureText(
+      getMaximum(allNodes, node => node.label.length),
+      12
+    ) + 12;
+  const hasLoops = allEdges.some(edge => edge.sourceId === edge.targetId);
+  const badgeMargin = allNodes.some(node => node.badge) ? BADGE_MARGIN : 0;
+
+  const centersByHeight = new Map<number, Point[]>();
+  const getCenters = (height: number, nodeWidth: number, nodeHeight: number) => {
+    const x = nodeWidth / 2 + width * (ids.length > 3 ? 0.04 : 0.15);
+    const y = nodeHeight / 2 + (hasLoops ? LOOP_MARGIN : badgeMargin);
+    const area = { x, y, width: width - 2 * x, height: height - 2 * y };
+    const centers =
+      centersByHeight.get(height) ??
+      positionGraph(listEmbeddings(ids.length, pairs), pairs, area, (nodeWidth + nodeHeight) / 2);
+    centersByHeight.set(height, centers);
+    return centers;
+  };
+
+  const minHeight = Math.max(96, 24 * (ids.length - 2));
+  return {
+    minWidth: ids.length * 36,
+    minHeight,
+    maxHeight: minHeight + 110,
+    createScene: (diagram, height) => {
+      const nodeHeight = clamp(height / 4.2, 24, ids.length > 8 ? 26 : 36);
+      const size = { width: clamp(labelWidth, nodeHeight, MAX_NODE_WIDTH), height: nodeHeight };
+      const centers = getCenters(height, size.width, size.height);
+      const nodes = diagram.nodes.flatMap(node => {
+        const center = centers[ids.indexOf(node.id)];
+        return center ? { ...node, ...centerRectangle(center, size) } : [];
+      });
+      const edges = diagram.edges.flatMap(edge => {
+        const source = nodes.find(({ id }) => id === edge.sourceId);
+        const target = nodes.find(({ id }) => id === edge.targetId);
+        if (!source || !target) return [];
+        if (source === target) {
+          return {
+            ...edge,
+            curve: createLoop(source, source.y < height / 2 ? -Math.PI / 2 : Math.PI / 2),
+          };
+        }
+        const hasOpposite = diagram.edges.some(
+          ({ sourceId, targetId }) => sourceId === target.id && targetId === source.id
+        );
+        return {
+          ...edge,
+          curve: connectNodes(source, target, hasOpposite ? OPPOSITE_EDGE_BEND : 0),
+        };
+      });
+      const scene = createNodeScene(nodes, edges, { width, height }, diagram.isDirected);
+      if (nodes.length === 0) scene.labels.push(createLabel('empty', 'caption', { x: 0, y: 0 }));
+      return scene;
+    },
+  };
+};

@@ -1,0 +1,127 @@
+import {
+  forceLink,
+  forceManyBody,
+  forceSimulation,
+  forceX,
+  forceY,
+  type SimulationNodeDatum,
+} from 'd3-force';
+
+import { createRange, findBest, getSum } from '../collections';
+import {
+  areCrossing,
+  getDistance,
+  getSegmentDistance,
+  movePoint,
+  type Point,
+  type Rectangle,
+  type Segment,
+} from './geometry';
+
+const ATTEMPT_COUNT = 6;
+const TICK_COUNT = 50;
+const ROTATION_COUNT = 24;
+const LINK_DISTANCE = 60;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+
+/** The indexes of two different nodes. */
+export type IndexPair = readonly [number, number];
+
+function simulateForces(
+  nodeCount: number,
+  pairs: readonly IndexPair[],
+  attemptIndex: number
+): Point[] {
+  const nodes: (SimulationNodeDatum & Point)[] = createRange(nodeCount).map(index =>
+    movePoint({ x: 0, y: 0 }, index * GOLDEN_ANGLE * (attemptIndex + 1), 20 * Math.sqrt(index + 1))
+  );
+  const links = pairs.map(([source, target]) => ({ source, target }));
+  forceSimulation(nodes)
+    .stop()
+    .alphaDecay(0.05)
+    .force('link', forceLink(links).distance(LINK_DISTANCE).strength(0.7))
+    .force('charge', forceManyBody().strength(-300))
+    .force('x', forceX().strength(0.06))
+    .force('y', forceY().strength(0.06))
+    .tick(TICK_COUNT);
+  return nodes;
+}
+
+/** Drawings of a graph at no particular size: several force layouts and a circle. Deterministic. */
+export function listEmbeddings(nodeCount: number, pairs: readonly IndexPair[]): Point[][] {
+  const circle = createRange(nodeCount).map(index =>
+    movePoint({ x: 0, y: 0 }, (2 * Math.PI * index) / nodeCount, LINK_DISTANCE)
+  );
+  return [
+    ...createRange(ATTEMPT_COUNT).map(index => simulateForces(nodeCount, pairs, index)),
+    circle,
+  ];
+}
+
+/** Rotates `points` and stretches them over `area`; a nearly straight line stays straight. */
+function fitPoints(points: readonly Point[], angle: number, area: Rectangle): Point[] {
+  const fitAxis = (values: number[], start: number, length: number) => {
+    const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
+    const scale = length / Math.max(maximum - minimum, LINK_DISTANCE);
+    return values.map(value => start + length / 2 + (value - (minimum + maximum) / 2) * scale);
+  };
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  const xs = fitAxis(
+    points.map(({ x, y }) => x * cosine - y * sine),
+    area.x,
+    area.width
+  );
+  const ys = fitAxis(
+    points.map(({ x, y }) => x * sine + y * cosine),
+    area.y,
+    area.height
+  );
+  return xs.map((x, index) => ({ x, y: ys[index] ?? 0 }));
+}
+
+/** Penalises crowding, crossings, uneven edges and a first node that is not at the left. */
+function getPenalty(
+  points: readonly Point[],
+  pairs: readonly IndexPair[],
+  nodeSize: number
+): number {
+  const segments = pairs.flatMap(([sourceIndex, targetIndex]): Segment[] => {
+    const [source, target] = [points[sourceIndex], points[targetIndex]];
+    return source && target ? [[source, target]] : [];
+  });
+  const getShortfall = (distance: number, minimum: number) =>
+    Math.max(0, 1 - distance / minimum) ** 2;
+  let penalty = (points[0]?.x ?? 0) / 30 + (points[1]?.y ?? 0) / 300;
+  points.forEach((point, index) => {
+    penalty +=
+      400 *
+      getSum(points.slice(0, index), other =>
+        getShortfall(getDistance(point, other), 2.4 * nodeSize)
+      );
+    for (const segment of segments) {
+      if (segment.includes(point)) continue;
+      penalty += 400 * getShortfall(getSegmentDistance(point, segment), 1.3 * nodeSize);
+    }
+  });
+  const meanLength = getSum(segments, segment => getDistance(...segment)) / segments.length;
+  segments.forEach((segment, index) => {
+    penalty += 10 * (getDistance(...segment) / meanLength - 1) ** 2;
+    penalty += 40 * segments.slice(0, index).filter(other => areCrossing(segment, other)).length;
+  });
+  return penalty;
+}
+
+/** Node centres within `area`, from the embedding and rotation that is easiest to read. */
+export function positionGraph(
+  embeddings: readonly Point[][],
+  pairs: readonly IndexPair[],
+  area: Rectangle,
+  nodeSize: number
+): Point[] {
+  const candidates = embeddings.flatMap(points =>
+    createRange(ROTATION_COUNT).map(index =>
+      fitPoints(points, (2 * Math.PI * index) / ROTATION_COUNT, area)
+    )
+  );
+  return findBest(candidates, points => -getPenalty(points, pairs, nodeSize)) ?? [];
+}

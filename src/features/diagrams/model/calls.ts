@@ -1,0 +1,128 @@
+import {
+  formatValue,
+  hasKind,
+  isObjectValue,
+  summarizeValue,
+  type Call,
+  type NamedValue,
+  type Value,
+} from '@/lib/pseudocode';
+
+import type { StepContext } from '../analysis/stepContext';
+import { removeDuplicates } from '../collections';
+import { listEntries } from './elements';
+import { formatLabel, joinTitle, truncateText } from './labels';
+import type { Mark, NodeDiagram, RowsDiagram } from './types';
+
+const MAX_FRAME_ROW_COUNT = 12;
+const MAX_CALL_LABEL_LENGTH = 30;
+
+export interface CallTreeEntry {
+  call: Call;
+  parentId: number | undefined;
+  label: string;
+  returnedLabel: string;
+}
+
+export interface CallTree {
+  title: string;
+  entries: CallTreeEntry[];
+}
+
+function formatArgument(value: Value): string {
+  if (!hasKind(value, 'list') || value.items.length === 0) return formatLabel(value);
+  const labels = value.items.slice(0, MAX_CALL_LABEL_LENGTH).map(formatLabel);
+  return truncateText(labels.join(' '), MAX_CALL_LABEL_LENGTH);
+}
+
+/** The parameters that tell calls apart: one whose length varies, or else the scalars that vary. */
+function selectParameters(argumentLists: NamedValue[][]): string[] {
+  const listVarying = (measure: (value: Value) => unknown) =>
+    (argumentLists[0] ?? [])
+      .filter((_, index) => {
+        const measures = argumentLists.map(args => measure(args[index]?.value ?? null));
+        return removeDuplicates(measures).length > 1;
+      })
+      .map(argument => argument.name);
+  const [collectionName] = listVarying(value => listEntries(value).length);
+  return collectionName ? [collectionName] : listVarying(value => isObjectValue(value) || value);
+}
+
+/** `calls` are those of one recursive definition, in order. */
+export function createCallTree(calls: readonly Call[]): CallTree {
+  const argumentLists = calls.map(call => call.args);
+  const names = selectParameters(argumentLists);
+  const entries = calls.map((call, index) => {
+    const shownArguments = (argumentLists[index] ?? []).filter(({ name }) => names.includes(name));
+    const label = shownArguments.map(({ value }) => formatArgument(value)).join(',');
+    const { returnValue } = call;
+    const result = returnValue === undefined ? '' : formatArgument(returnValue);
+    const parent = calls
+      .slice(0, index)
+      .findLast(({ endStepIndex }) => (endStepIndex ?? Infinity) >= call.startStepIndex);
+    return {
+      call,
+      parentId: parent?.id,
+      label,
+      returnedLabel: hasKind(returnValue, 'list') ? result : `${label}${result && '→'}${result}`,
+    };
+  });
+  return { title: `Calls of ${calls[0]?.name}(${names.join(', ')})`, entries };
+}
+
+/** The calls that have begun; one that has returned shows its result. */
+export function buildCallTree({ title, entries }: CallTree, context: StepContext): NodeDiagram {
+  const { stepIndex, state } = context;
+  const isRunning = ({ call }: CallTreeEntry) => state.callStack[call.depth]?.id === call.id;
+  const currentEntry = entries.findLast(isRunning);
+  const getMark = (entry: CallTreeEntry): Mark => {
+    if (entry.call.startStepIndex > stepIndex) return 'excluded';
+    if (entry === currentEntry) return 'current';
+    return isRunning(entry) ? 'referenced' : 'completed';
+  };
+  const nodes = entries.map(entry => {
+    const { call, label, returnedLabel } = entry;
+    const mark = getMark(entry);
+    const hasReturned = (call.endStepIndex ?? Infinity) <= stepIndex;
+    const shownLabel = hasReturned ? returnedLabel : label;
+    const id = String(call.id);
+    return { id, key: id, label: mark === 'excluded' ? '' : shownLabel, mark, pointerNames: [] };
+  });
+  const edges = entries
+    .filter(entry => entry.parentId !== undefined)
+    .map(entry => {
+      const restingMark: Mark = getMark(entry) === 'excluded' ? 'excluded' : 'none';
+      return {
+        sourceId: String(entry.parentId),
+        targetId: String(entry.call.id),
+        label: '',
+        mark: isRunning(entry) ? ('current' as const) : restingMark,
+      };
+    });
+  return { kind: 'tree', title, nodes, edges, isDirected: false };
+}
+
+/** One row for each frame, outermost first, with its other variables or its return value. */
+export function buildCallStack(calls: readonly Call[], context: StepContext): RowsDiagram {
+  const { callStack } = context.state;
+  const frames = callStack.slice(-MAX_FRAME_ROW_COUNT);
+  const rows = frames.map((frame, index) => {
+    const call = calls[frame.id];
+    const returnValue = call?.endStepIndex === context.stepIndex ? call.returnValue : undefined;
+    const texts = frame.variables.map(({ name, value }) => `${name}=${summarizeValue(value)}`);
+    const parameterCount = frame.definition.parameters.length;
+    const isInnermost = index === frames.length - 1;
+    const localsText = texts.slice(parameterCount).join(' ') || (isInnermost ? '' : 'waiting');
+    const runningMark: Mark = isInnermost ? 'current' : 'none';
+    return {
+      key: String(index),
+      caption: String(callStack.length - frames.length + index + 1),
+      label: `${frame.name}(${texts.slice(0, parameterCount).join(', ')})`,
+      detail: returnValue === undefined ? localsText : `returns ${formatValue(returnValue)}`,
+      mark: returnValue === undefined ? runningMark : ('completed' as const),
+      pointerNames: [],
+    };
+  });
+  const title = joinTitle('Call stack', rows.length === 0 ? 'empty' : '');
+  return { kind: 'rows', title, rows, focusIndex: rows.length - 1 };
+}

@@ -1,0 +1,91 @@
+import { clamp, getMaximum, getSum } from '../collections';
+import type { Size } from '../layout/geometry';
+import type { Panel } from './panel';
+
+export const TITLE_HEIGHT = 16;
+export const PANEL_ROW_GAP = 4;
+export const PANEL_COLUMN_GAP = 12;
+/** The first panel keeps this fraction of its height range before another panel is admitted. */
+const PRIMARY_HEIGHT_SHARE = 0.15;
+
+export interface PanelFrame extends Size {
+  panel: Panel;
+}
+
+export interface Arrangement {
+  /** Rows of one or two panels, above the chips. They fit the visible area if they can. */
+  visibleRows: PanelFrame[][];
+  overflowRows: PanelFrame[][];
+}
+
+interface PanelRow {
+  panels: Panel[];
+  panelWidth: number;
+  minHeight: number;
+  maxHeight: number;
+}
+
+/** Two consecutive panels share a row if each fits half of it. */
+function packRows(panels: readonly Panel[], width: number): PanelRow[] {
+  const halfWidth = Math.floor((width - PANEL_COLUMN_GAP) / 2);
+  const isNarrow = (panel: Panel) => panel.fitToWidth(width).minWidth <= halfWidth;
+  const rows: Panel[][] = [];
+  for (const panel of panels) {
+    const lastRow = rows.at(-1);
+    if (lastRow?.length === 1 && [...lastRow, panel].every(isNarrow)) lastRow.push(panel);
+    else rows.push([panel]);
+  }
+  return rows.map(row => {
+    const panelWidth = row.length === 1 ? width : halfWidth;
+    const layouts = row.map(panel => panel.fitToWidth(panelWidth));
+    return {
+      panels: row,
+      panelWidth,
+      minHeight: getMaximum(layouts, layout => layout.minHeight),
+      maxHeight: getMaximum(layouts, layout => layout.maxHeight),
+    };
+  });
+}
+
+function getHeightRange(row: PanelRow | undefined): number {
+  return row ? row.maxHeight - row.minHeight : 0;
+}
+
+function measureRows(rows: readonly PanelRow[]): number {
+  return getSum(rows, row => TITLE_HEIGHT + row.minHeight + PANEL_ROW_GAP);
+}
+
+/** `fraction` is 0 for each row's least height and 1 for its greatest. */
+function sizeRows(rows: readonly PanelRow[], fraction: number): PanelFrame[][] {
+  return rows.map(row => {
+    const height = Math.floor(row.minHeight + fraction * getHeightRange(row));
+    return row.panels.map(panel => ({
+      panel,
+      width: row.panelWidth,
+      height: Math.min(height, panel.fitToWidth(row.panelWidth).maxHeight),
+    }));
+  });
+}
+
+/** `area` excludes the first row of chips; further rows get up to `extraChipHeight` if it is spare. */
+export function arrangePanels(
+  panels: readonly Panel[],
+  area: Size,
+  extraChipHeight: number
+): Arrangement {
+  const visiblePanels = panels.slice(0, 1);
+  const overflowPanels: Panel[] = [];
+  for (const panel of panels.slice(1)) {
+    const rows = packRows([...visiblePanels, panel], area.width);
+    const height = measureRows(rows) + PRIMARY_HEIGHT_SHARE * getHeightRange(rows[0]);
+    if (height <= area.height) visiblePanels.push(panel);
+    else if (panel.overflow === 'below') overflowPanels.push(panel);
+  }
+  const rows = packRows(visiblePanels, area.width);
+  const spareHeight = area.height - measureRows(rows);
+  const panelHeight = spareHeight - (spareHeight >= extraChipHeight ? extraChipHeight : 0);
+  return {
+    visibleRows: sizeRows(rows, clamp(panelHeight / (getSum(rows, getHeightRange) || 1), 0, 1)),
+    overflowRows: sizeRows(packRows(overflowPanels, area.width), 0.5),
+  };
+}

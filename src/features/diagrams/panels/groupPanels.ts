@@ -1,0 +1,107 @@
+import { hasKind } from '@/lib/pseudocode';
+
+import { listAlignments } from '../analysis/alignments';
+import type { RunProfile } from '../analysis/runProfile';
+import type { StepContext } from '../analysis/stepContext';
+import { resolveGroup, type ResolvedGroup } from '../analysis/variableGroups';
+import { createGraphLayout } from '../layout/graphLayout';
+import { createGridLayout } from '../layout/gridLayout';
+import { createIntervalsLayout } from '../layout/intervalsLayout';
+import type { LayoutFactory } from '../layout/scene';
+import { createSequenceLayout } from '../layout/sequenceLayout';
+import { createTreeLayout } from '../layout/treeLayout';
+import { listEntries } from '../model/elements';
+import { buildGraph } from '../model/graph';
+import { buildGrid } from '../model/grid';
+import { buildHeapTree, buildParentForest } from '../model/implicitTrees';
+import { buildIntervals, parseInterval } from '../model/intervals';
+import { isSymmetric, parseGraph } from '../model/parseGraph';
+import { buildSequence } from '../model/sequence';
+import type { Diagram } from '../model/types';
+import type { ClassifiedGroup } from './classifyGroups';
+import { createPanel, type Panel } from './panel';
+
+function createGroupPanel<Model extends Diagram>(
+  { samples }: RunProfile,
+  group: ClassifiedGroup,
+  buildDiagram: (resolved: ResolvedGroup, context: StepContext) => Model | null,
+  createLayout: LayoutFactory<Model>,
+  options: Pick<Panel, 'group' | 'overflow'> = { group, overflow: 'below' }
+): Panel | null {
+  const buildIfInScope = (context: StepContext) => {
+    const resolved = resolveGroup(group, context);
+    return resolved && buildDiagram(resolved, context);
+  };
+  return createPanel(samples, buildIfInScope, createLayout, options);
+}
+
+export function createGraphPanel(profile: RunProfile, group: ClassifiedGroup): Panel | null {
+  const graph = parseGraph(group.largestValue);
+  // An edge list does not say whether it is directed; a program that computes distances implies it.
+  const isDirected = hasKind(group.largestValue, 'map')
+    ? graph !== null && !isSymmetric(graph)
+    : profile.groups.some(({ names }) => names.some(name => /dist|in_degree/.test(name)));
+  return createGroupPanel(
+    profile,
+    group,
+    (resolved, context) => buildGraph(resolved, context, isDirected),
+    createGraphLayout
+  );
+}
+
+/** The tree view of a heap or parent table. The variable also keeps its cells or its chip. */
+export function createImplicitTreePanel(profile: RunProfile, group: ClassifiedGroup): Panel | null {
+  const buildTree = (resolved: ResolvedGroup, context: StepContext) =>
+    group.heapRootIndex === undefined
+      ? buildParentForest(resolved, context)
+      : buildHeapTree(resolved, context, profile.swaps, group.heapRootIndex);
+  return createGroupPanel(profile, group, buildTree, createTreeLayout, { overflow: 'below' });
+}
+
+export function createGridPanel(profile: RunProfile, group: ClassifiedGroup): Panel | null {
+  return createGroupPanel(profile, group, buildGrid, createGridLayout);
+}
+
+/** The panels share one scale, so that their intervals line up. */
+export function createIntervalPanels(profile: RunProfile, groups: readonly ClassifiedGroup[]) {
+  const intervals = groups
+    .flatMap(group => listEntries(group.largestValue))
+    .flatMap(entry => parseInterval(entry.value) ?? []);
+  const domain = [
+    Math.min(...intervals.map(interval => interval.start)),
+    Math.max(...intervals.map(interval => interval.end)),
+  ] as const;
+  return groups.map(group =>
+    createGroupPanel(
+      profile,
+      group,
+      (resolved, context) => buildIntervals(resolved, context, domain),
+      createIntervalsLayout
+    )
+  );
+}
+
+export function createSequencePanel(
+  profile: RunProfile,
+  group: ClassifiedGroup,
+  prefersBars: boolean
+): Panel | null {
+  const alignments =
+    typeof group.largestValue === 'string'
+      ? listAlignments(profile.run).filter(({ pattern }) => pattern === group.largestValue)
+      : [];
+  const slides = alignments.some(({ offset }) => offset > 0);
+  const buildDiagram = (resolved: ResolvedGroup, context: StepContext) => {
+    const diagram = buildSequence(resolved, context, profile.swaps);
+    if (!slides) return diagram;
+    const latest = alignments.findLast(({ stepIndex }) => stepIndex <= context.stepIndex);
+    return { ...diagram, alignment: latest ?? alignments[0] };
+  };
+  return createGroupPanel(
+    profile,
+    group,
+    buildDiagram,
+    (samples, width) => createSequenceLayout(samples, width, prefersBars),
+    { group, overflow: 'omit' }
+  );
+}
