@@ -18,6 +18,7 @@ test.each([
   ['INT(" -1_000 "), REAL("1e3"), REAL("-inf"), STRING(["a"]) + "!"', "-1000 1000.0 -inf ['a']!"],
   ['ORD("😀"), CHR(97), UPPER("aß"), LOWER("A"), [STRIP(" a ")]', "128512 a ASS a ['a']"],
   ['SPLIT(" a  b "), SPLIT("a,,b", ","), JOIN(["a", "b"], "-")', "['a', 'b'] ['a', '', 'b'] a-b"],
+  ['IS_INTEGER(-3), IS_INTEGER(3.0), IS_INTEGER("3"), IS_INTEGER(TRUE)', 'True False False True'],
   ['IS_DIGIT("12"), IS_DIGIT(""), IS_ALPHA("é字"), IS_ALNUM("a_")', 'True False True False'],
   ['BIT_AND(-1, 6), BIT_OR(4, 1), BIT_XOR(6, 3), BIT_NOT(5)', '6 5 5 -6'],
   ['SHIFT_LEFT(1, 40), SHIFT_RIGHT(-5, 1), SHIFT_RIGHT(-5, 10 ^ 30)', '1099511627776 -3 -1'],
@@ -27,6 +28,7 @@ test.each([
 
 test.each([
   ['APPEND(a, 2)', '[1]', '[1, 2]'],
+  ['EXTEND(a, a)', '[1, 2]', '[1, 2, 1, 2]'],
   ['INSERT(a, 0, 2)', '[1]', '[2, 1]'],
   ['INSERT(a, 9, 2)', '[1]', '[1, 2]'],
   ['POP(a)', '[1, 2, 3]', '[1, 2]'],

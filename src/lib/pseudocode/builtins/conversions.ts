@@ -47,6 +47,10 @@ export const CONVERSION_BUILTINS: BuiltinTable = {
         ? parseReal(args.getString(0))
         : convertToReal(args.getNumber(0)),
   },
+  IS_INTEGER: {
+    arity: 1,
+    run: args => ['bigint', 'boolean'].includes(typeof args.getValue(0)),
+  },
   STRING: {
     arity: 1,
     run: (args, { budget }) => budget.countString(convertToText(args.getValue(0))),

@@ -12,6 +12,14 @@ export const LIST_BUILTINS: BuiltinTable = {
     arity: 2,
     run: (args, memory) => insertListItem(memory, args.getObject(0, 'list'), args.getValue(1)),
   },
+  EXTEND: {
+    arity: 2,
+    run: (args, memory) => {
+      const list = args.getObject(0, 'list');
+      // Copied, because a list may be extended with itself.
+      for (const item of args.getItems(1).slice()) insertListItem(memory, list, item);
+    },
+  },
   INSERT: {
     arity: 3,
     run: (args, memory) => {

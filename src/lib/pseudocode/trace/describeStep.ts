@@ -33,6 +33,7 @@ const KEYWORD_SENTENCES = {
 // {0} is the result, {1} the collection, and the rest are the other arguments.
 const BUILTIN_TEMPLATES: Partial<Record<string, string>> = {
   APPEND: 'Append {2} to {1}',
+  EXTEND: 'Append the items of {2} to {1}',
   INSERT: 'Insert {3} into {1} at index {2}',
   ADD: 'Add {2} to {1}',
   REMOVE: 'Remove {2} from {1}',
