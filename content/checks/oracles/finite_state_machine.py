@@ -6,6 +6,6 @@ def generate_inputs(rng):
 
 
 def print_expected_output(bits):
-    if invalid_match := re.search("[^01]", bits):
-        print("Not a bit:", invalid_match.group())
+    if re.search("[^01]", bits):
+        print("Use only 0 and 1")
     print("Accepted" if re.fullmatch("[01]*01", bits) else "Rejected")

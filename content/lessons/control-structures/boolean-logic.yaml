@@ -83,7 +83,7 @@ questions:
       - '`mark > 1 AND mark < 10`'
       - '`mark ≤ 1 AND mark ≥ 10`'
     explanation: The mark must meet both limits, ends included. With `OR`, 50 would pass simply for being at least 1.
-  - prompt: 'For which values of `floor` does the branch under `if floor == 2 or 3:` run?'
+  - prompt: 'In Python, for which values of `floor` does the branch under `if floor == 2 or 3:` run?'
     correctAnswer: Every value
     incorrectAnswers: ['Only 2 and 3', 'Only 2', 'No value']
     explanation: The right side of `or` is just the number 3, which counts as true whatever `floor` holds. It should be `floor == 3`.

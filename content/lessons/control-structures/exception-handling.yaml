@@ -38,13 +38,13 @@ explanationMd: |
 
   `INT("two")` has no sensible result, so it raises an **exception**: an error that happens while the program is running. Normally the program would stop there, and one bad entry would cost you the whole total.
 
-  Put the risky lines under `TRY` and you get a second option. The moment one of them fails, the rest are skipped and the program jumps to `EXCEPT`, which **handles** the exception. It then continues after `ENDTRY`. It does not go back, and nothing already done is undone.
+  To keep going, put the risky lines under `TRY`. The moment one of them fails, the rest are skipped and the program jumps to `EXCEPT`, which **handles** the exception. It then continues after `ENDTRY`. It does not go back, and nothing already done is undone.
 
   ## Four ticket orders
 
   1. `"4"` converts, and the total becomes 4. With no exception, `EXCEPT` is ignored.
   2. `"two"` fails in `INT`, so the addition is never reached.
-  3. `"-3"` converts, but nobody can buy -3 tickets. `RAISE` creates an exception on purpose, and the same handler deals with it.
+  3. `"-3"` converts, but nobody can buy -3 tickets. `RAISE` creates an exception on purpose, and the same `EXCEPT` block, or *handler*, deals with it.
   4. `"5"` brings the total to 9.
 
   The last order is reached only because `TRY` is *inside* the loop. Wrapped around the loop, it would abandon the list at the first failure.
@@ -73,7 +73,7 @@ questions:
   - prompt: Why would a program use `RAISE` after `INT("-3")` has succeeded?
     correctAnswer: To report a value that breaks its own rules
     incorrectAnswers:
-      - To turn the negative value into a positive one
+      - To turn the negative value positive
       - To run the conversion again from the start
     explanation: '`INT` knows only that -3 is an integer. The program knows that it cannot be a number of tickets, and `RAISE` is how it says so.'
   - prompt: A Python `try` block divides by zero. The only handler in the program is `except ValueError`. What happens?

@@ -47,7 +47,7 @@ explanationMd: |
   2. Is 12.5 at least 10? Yes, so `weather` becomes `"mild"`.
   3. The `ELSE` branch is skipped, and the program carries on after `ENDIF`.
 
-  Only the **first** true condition counts. A temperature of 30 is also at least 10, but that question is never asked. Put the two tests the other way round and no day would ever be hot.
+  Only the **first** true condition counts. A temperature of 30 is also at least 10, but that question is never asked. Put the mild branch first and no day would ever be hot.
 
   The ice warning is a new decision. It has no `ELSE`, so above zero it does nothing. In the stepper, edit the input to -3 to see both messages.
 

@@ -72,9 +72,9 @@ explanationMd: |
 
   A passenger who wants seat 12 and types 21 passes all three checks. **Verification** looks for this kind of slip. Here it uses *double entry*: ask twice, and accept the value only if both texts match. Showing the value back for approval, a *visual check*, is another way.
 
-  ## Try to catch it out
+  ## Choosing test data
 
-  Test a validator with three kinds of data:
+  Test your checks with three kinds of data:
 
   - **Normal**, such as 30, which should pass.
   - **Boundary**: 1 and 60 should pass, but 0 and 61 should not.

@@ -7,24 +7,24 @@ relatedIds: [for-loop, two-dimensional-arrays, big-o-notation, bubble-sort]
 timeComplexity: O(rows × columns)
 spaceComplexity: O(columns)
 algorithm: |
-  rows ← 3
-  columns ← 4
+  row_count ← 3
+  column_count ← 4
 
-  FOR row ← 1 TO rows DO
+  FOR row ← 1 TO row_count DO
     products ← []
-    FOR column ← 1 TO columns DO
+    FOR column ← 1 TO column_count DO
       APPEND(products, row * column)
     ENDFOR
     OUTPUT products
   ENDFOR
   OUTPUT "End of table"
 python: |
-  rows = 3
-  columns = 4
+  row_count = 3
+  column_count = 4
 
-  for row in range(1, rows + 1):
+  for row in range(1, row_count + 1):
       products = []
-      for column in range(1, columns + 1):
+      for column in range(1, column_count + 1):
           products.append(row * column)
       print(products)
   print("End of table")
@@ -67,7 +67,7 @@ questions:
     correctAnswer: 5 times
     incorrectAnswers: ['4 times', '9 times', '20 times']
     explanation: The line belongs to the outer loop alone. Only lines in the inner body run 5 × 4 = 20 times.
-  - prompt: Nested loops append 3 rows of 4 products, but the list is emptied only once, above both loops. How many items are in the last row printed?
+  - prompt: Nested loops print 3 rows, appending 4 products to a list for each. By mistake, the list is created only once, above both loops. How many items are in the last row printed?
     correctAnswer: '12'
     incorrectAnswers: ['4', '7', '16']
     explanation: Nothing is ever removed, so the rows come out with 4, 8 and then 12 items. Start a new list at the top of the outer body.
@@ -77,11 +77,11 @@ testCases:
       [2, 4, 6, 8]
       [3, 6, 9, 12]
       End of table
-  - inputs: { rows: '1', columns: '1' }
+  - inputs: { row_count: '1', column_count: '1' }
     expectedOutput: "[1]\nEnd of table"
-  - inputs: { rows: '0' }
+  - inputs: { row_count: '0' }
     expectedOutput: End of table
-  - inputs: { rows: '2', columns: '0' }
+  - inputs: { row_count: '2', column_count: '0' }
     expectedOutput: "[]\n[]\nEnd of table"
-  - inputs: { columns: '1' }
+  - inputs: { column_count: '1' }
     expectedOutput: "[1]\n[2]\n[3]\nEnd of table"

@@ -37,7 +37,7 @@ explanationMd: |
 
   ## Counting digits
 
-  `DIV` divides and rounds down to a whole number, so `4072 DIV 10` is 407: the last digit has gone. Python writes it as `//`, which there has nothing to do with comments.
+  `DIV` divides and rounds down to a whole number, so `4072 DIV 10` is 407: the last digit has gone. Python writes `DIV` as `//`. Those slashes start a comment only in pseudocode.
 
   The program removes digits until none are left. `remaining` goes from 4072 to 407, 40, 4 and finally 0. That took four iterations, so there were four digits. `ABS` drops any minus sign beforehand, so -4072 gets the same answer.
 
@@ -49,7 +49,7 @@ explanationMd: |
 
   Python has no repeat statement, so programmers assemble one from two parts. `while True:` starts a loop whose own condition can never fail. `break` leaves a loop immediately. Put the `break` under an `if` at the very end of the body, and that `if` does the work of `UNTIL`.
 
-  > When you turn a `WHILE` into a `REPEAT`, reverse the condition. The opposite of `x < 10` is `x ≥ 10`, not `x > 10`.
+  > When you turn a `WHILE` into a `REPEAT`, reverse the condition. The opposite of `x < 10` is `x ≥ 10`, not `x > 10`. Check, too, that one run of the body is always safe.
 questions:
   - prompt: '`x` starts at 20. A `REPEAT` loop runs `x ← x + 5` and ends with `UNTIL x > 10`. What is `x` afterwards?'
     correctAnswer: '25'

@@ -1,5 +1,5 @@
 title: Sliding window
-summary: Find the best k items in a row by updating one running sum.
+summary: Find the largest sum of k neighbouring items in one pass.
 difficulty: medium
 order: 16
 tags: [fixed window, moving sum, rolling sum, subarray, interview, competitive]

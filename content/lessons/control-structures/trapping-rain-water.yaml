@@ -80,9 +80,9 @@ explanationMd: |
 
   ## Knowing just enough
 
-  Two pointers remove the lists. `left_max` and `right_max` hold the tallest bar seen so far from each end.
+  Two indexes, `left` and `right`, can replace the lists by moving in from the ends. `left_max` and `right_max` hold the tallest bar seen so far from each end.
 
-  Suppose `left_max ≤ right_max`. For the bar at `left`, the tallest on its left is known exactly. The tallest on its right is unknown, but it is **at least** `right_max`. The left side therefore sets the level, whatever lies in between. Record the depth and move `left` inwards. Otherwise, the mirror argument settles the bar at `right`.
+  Suppose `left_max ≤ right_max`. For the bar at `left`, the tallest on its left is known exactly. The tallest on its right is unknown, but it is **at least** `right_max`. The left side therefore sets the level, whatever lies in between. Record the depth and move `left` inwards. Otherwise, the same reasoning settles the bar at `right`.
 
   In the example, the bars are settled in the index order 7, 0, 1, 2, 6, 5, 4, with depths 0, 0, 2, 1, 0, 1, 3. The pointers meet on the tallest bar, which holds no water. Each iteration settles one bar, so the time is still O(n).
 

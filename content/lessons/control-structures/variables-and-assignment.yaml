@@ -51,7 +51,7 @@ explanationMd: |
 
   > Tap **Step through** to run the pseudocode one line at a time and watch `score` change.
 
-  ## Easy to get wrong
+  ## Three first mistakes
 
   - Writing an assignment backwards. `10 = score` is an error, because the name belongs on the left.
   - Using a variable before it has been given a value.

@@ -72,8 +72,8 @@ questions:
   - prompt: Which task calls for `WHILE` rather than a counting `FOR` loop?
     correctAnswer: Rolling a die until it shows a six
     incorrectAnswers:
-      - Rolling a die exactly twenty times
-      - Printing the numbers from 1 to 100
+      - Rolling a die twenty times
+      - Printing the numbers 1 to 100
       - Counting down from 10 to 1
     explanation: Nobody knows beforehand how many rolls a six will take. In the other tasks, the number of iterations is fixed from the start.
   - prompt: '`x` starts at 1. The body of `WHILE x ≠ 10` is `x ← x + 2`. What happens?'
