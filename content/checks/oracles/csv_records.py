@@ -11,6 +11,7 @@ def generate_inputs(rng):
 def print_expected_output(rows, max_km):
     for fields in csv.reader(f"{name},{km}" for name, km in rows if "," in name):
         print("Bad row:", fields)
+    print(f"Walks up to {max_km} km:")
     for name, km in rows:
         if "," not in name and km <= max_km:
-            print(name, km, "km")
+            print(name, km)

@@ -58,7 +58,7 @@ python: |
       for char in text.upper():
           if char not in allowed:
               return None
-          elif char.isdigit():
+          elif char.isdecimal():
               digit = int(char)
           else:
               digit = ord(char) - ord("A") + 10
@@ -119,7 +119,7 @@ explanationMd: |
 
   Both directions take one round per digit, and a number n has O(log n) digits.
 
-  > One hex digit is exactly four bits. Group the bits from the right and you can convert by eye: `0010 1101` is `2` and `D`.
+  > One hex digit is exactly four binary digits, or *bits*. Group the bits from the right and you can convert by eye: `0010 1101` is `2` and `D`.
 
   ## Built into Python
 
@@ -129,7 +129,7 @@ questions:
     correctAnswer: 1, 3, 6, 13
     incorrectAnswers: ['1, 2, 5, 11', '8, 12, 12, 13', '1, 1, 5, 13']
     explanation: Each step doubles the value so far and adds the new bit, so 1 becomes 3, then 6, then 13.
-  - prompt: How many hexadecimal digits are enough to write any 24-bit colour?
+  - prompt: How many hexadecimal digits does the largest 24-bit number have?
     correctAnswer: '6'
     incorrectAnswers: ['3', '8', '12']
     explanation: Four bits have 16 patterns, one for each hex digit. There are six groups of four in 24 bits.

@@ -84,11 +84,11 @@ explanationMd: |
   - **Test** with AND, `value & mask`. Every other bit becomes 0, so the result is zero unless that bit was on.
   - **Set** with OR, `value | mask`. The bit ends up 1, whatever it was.
   - **Clear** with `value & ~mask`. NOT turns the mask into `11110111`, which keeps all the other bits.
-  - **Flip** with XOR, `value ^ mask`. Doing it twice restores the original.
+  - **Flip** with XOR, `value ^ mask`, which gives 1 where two bits differ. Doing it twice restores the original.
 
   Bit 3 of 44 is already on, so setting it changes nothing. Clearing or flipping it gives `00100100`, which is 36.
 
-  `FormatByte` works the other way round. It slides each bit down to index 0 and reads it with a mask of 1. Outside a lesson, write `f"{n:08b}"`.
+  `FormatByte` shifts the value instead of the mask. It slides each bit down to index 0 and reads it with a mask of 1. Python can do the whole job with `f"{n:08b}"`.
 
   ## Easy to mix up
 

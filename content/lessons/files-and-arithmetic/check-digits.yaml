@@ -13,21 +13,22 @@ algorithm: |
     weight ← 3
     FOR i ← LENGTH(code) - 1 TO 0 STEP -1 DO
       total ← total + weight * INT(code[i])
-      weight ← 4 - weight // 3, 1, 3, 1
+      // Alternate between 3 and 1.
+      weight ← 4 - weight
     ENDFOR
     RETURN (10 - total MOD 10) MOD 10
   END
 
   FUNCTION GetParityBit(bits)
   BEGIN
-    ones ← 0
+    one_count ← 0
     FOR EACH bit IN bits DO
       IF bit NOT IN "01" THEN
         RETURN NULL
       ENDIF
-      ones ← ones + INT(bit)
+      one_count ← one_count + INT(bit)
     ENDFOR
-    RETURN ones MOD 2
+    RETURN one_count MOD 2
   END
 
   // Omit the check digit and parity bit.
@@ -53,24 +54,25 @@ python: |
       weight = 3
       for i in range(len(code) - 1, -1, -1):
           total += weight * int(code[i])
-          weight = 4 - weight  # 3, 1, 3, 1
+          # Alternate between 3 and 1.
+          weight = 4 - weight
       return (10 - total % 10) % 10
 
 
   def get_parity_bit(bits):
-      ones = 0
+      one_count = 0
       for bit in bits:
           if bit not in "01":
               return None
-          ones += int(bit)
-      return ones % 2
+          one_count += int(bit)
+      return one_count % 2
 
 
   # Omit the check digit and parity bit.
   code = "5012348"
   bits = "1000011"
 
-  if code.isdigit():
+  if code.isdecimal():
       digit = get_check_digit(code)
       print("Check digit:", digit)
   else:
@@ -104,7 +106,7 @@ explanationMd: |
 
   With **even parity**, the sender adds one bit to make the number of 1s even. `1000011` has three, so its parity bit is 1. If the receiver counts an odd number, something flipped on the way. Odd parity works equally well, provided both ends agree.
 
-  Once you trust the input, Python needs only `bits.count("1") % 2`.
+  For a string of only 0s and 1s, Python can find the even parity bit with `bits.count("1") % 2`.
 
   ## What passing proves
 
@@ -136,3 +138,5 @@ testCases:
     expectedOutput: "The code must be digits only\nEach bit must be 0 or 1"
   - inputs: { code: '""', bits: '""' }
     expectedOutput: "The code must be digits only\nEven parity bit: 0"
+  - inputs: { code: '"5²"' }
+    expectedOutput: "The code must be digits only\nEven parity bit: 1"

@@ -66,6 +66,8 @@ explanationMd: |
        3       3       0
   ```
 
+  The program adds them as it goes, for a digit sum of 7 + 4 + 3 = 14.
+
   ## Other jobs for a remainder
 
   - **Testing for a multiple.** `n MOD 2 = 0` means that `n` is even.

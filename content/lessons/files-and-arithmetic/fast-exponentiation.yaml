@@ -60,7 +60,7 @@ explanationMd: |
 
   Multiplying by 3 over and over raises the exponent one step at a time. Squaring leaps: 3, 3², 3⁴, 3⁸. Any other power is a product of some of those. Since 13 = 8 + 4 + 1, it follows that 3¹³ = 3⁸ × 3⁴ × 3.
 
-  The ones you need match the 1s in the exponent's binary form, `1101`. The loop reads those bits from the right by halving `n`. Whenever `n` is **odd**, the current square `x` joins the result.
+  The ones you need match the 1s in the exponent's binary form, `1101`. The loop reads those bits from the right by halving `n`. Whenever `n` is **odd**, the result is multiplied by the current square `x`.
 
   ```text
    n    x  odd?  result
@@ -78,7 +78,7 @@ explanationMd: |
 
   Taking the remainder early never changes the final remainder. That is why the table shows 561 where 81² is 6561. Reduce **both** products, or `x` will double in length every round and swallow the time you saved. To get the exact power instead, remove `MOD m` from both.
 
-  > You may reduce the base by the modulus, but not the exponent. 2⁵ leaves 2 when divided by 5, while 2⁰ leaves 1.
+  > You may reduce the base by the modulus, but not the exponent. With a modulus of 5, 2⁵ gives 2. Reducing its exponent would make it 2⁰, which gives 1.
 
   Python's three-argument `pow(x, n, m)` also squares and reduces as it goes. `x ** n % m` gives the same answer, but builds the entire power first.
 questions:
@@ -93,8 +93,8 @@ questions:
   - prompt: A Python version of modular exponentiation applies `% m` only once, to the final result. What happens with a large exponent?
     correctAnswer: It is right, but takes far longer to run
     incorrectAnswers:
-      - It is wrong, because the integers overflow
-      - It is right, and faster with fewer divisions
+      - It is wrong, as the integers overflow
+      - It is right, and runs a little faster
     explanation: Python's integers never overflow, but each squaring doubles their length. Multiplying those giant values costs far more than the remainders saved.
 testCases:
   - expectedOutput: '323'

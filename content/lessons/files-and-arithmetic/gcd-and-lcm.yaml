@@ -51,7 +51,7 @@ explanationMd: |
 
   The **greatest common divisor** (GCD), or highest common factor, is the largest number that divides two others exactly. It is what you cancel to turn 30/48 into 5/8.
 
-  You can find it without listing any factors. Whatever divides both 48 and 30 also divides the 18 left when you take one from the other. The reverse holds too, so 30 and 18 have the same GCD as 48 and 30. Keep trading the pair for a smaller one:
+  You can find it without listing any factors. Whatever divides both 48 and 30 also divides the 18 left when you take one from the other. The reverse holds too, so 30 and 18 have the same GCD as 48 and 30. `MOD` does that subtraction as many times as it fits, so keep replacing the pair with a smaller one:
 
   ```text
    a   b  a MOD b
@@ -84,7 +84,7 @@ questions:
     correctAnswer: '36'
     incorrectAnswers: ['216', '72', '1296']
     explanation: The LCM is the product divided by the GCD, 216 / 6. The numbers could be 12 and 18, for example.
-  - prompt: The loop body is rewritten as `a ← b` followed by `b ← a MOD b`. What does `Gcd(48, 30)` return now?
+  - prompt: In Euclid's algorithm, `a, b ← b, a MOD b` is rewritten as `a ← b` followed by `b ← a MOD b`. What does `Gcd(48, 30)` return now?
     correctAnswer: '30'
     incorrectAnswers: ['6', '18', '48']
     explanation: The first assignment overwrites the 48. The second then works out `30 MOD 30`, which is 0, and the loop ends with `a` at 30.

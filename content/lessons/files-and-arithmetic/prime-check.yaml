@@ -58,7 +58,7 @@ explanationMd: |
 
   ## Why not carry on to 52?
 
-  Divisors come in pairs. Here are the pairs for 36:
+  Divisors come in pairs. Apart from 1 × 36, the pairs for 36 are:
 
   ```text
   2 × 18
@@ -85,7 +85,7 @@ questions:
     correctAnswer: '200'
     incorrectAnswers: ['400', '102', '1,600']
     explanation: The work grows with the square root. A number four times as large has a square root twice as large.
-  - prompt: The loop condition is mistyped as `divisor * divisor < n`. Which number is now wrongly called prime?
+  - prompt: A prime check loops while `divisor * divisor < n`, with `<` instead of `≤`. Which number is now wrongly called prime?
     correctAnswer: '49'
     incorrectAnswers: ['36', '51', '81']
     explanation: The loop stops just before 7, the only divisor that exposes 49. The squares 36 and 81 are caught earlier, by 2 and 3, and 51 is caught by 3.

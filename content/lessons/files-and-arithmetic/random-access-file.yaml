@@ -36,7 +36,7 @@ algorithm: |
   ENDFOR
 
   FOR EACH key, price IN prices DO
-    IF NOT IS_DIGIT(STRING(key)) THEN
+    IF NOT (IS_INTEGER(key) AND 0 ≤ key < 2 ^ 63) THEN
       OUTPUT "Invalid key:", key
       CONTINUE
     ENDIF
@@ -89,7 +89,7 @@ python: |
           file.write(LAYOUT.pack(EMPTY, 0.0))
 
       for key, price in prices:
-          if not str(key).isdigit():
+          if not (isinstance(key, int) and 0 <= key < 2**63):
               print("Invalid key:", key)
               continue
           slot, _ = find_slot(file, key)
@@ -110,13 +110,13 @@ explanationMd: |
 
   Lines of text vary in length, so reaching the thousandth means reading the 999 before it. Give every record the **same size** and you can calculate where any one begins, then `SEEK` straight there.
 
-  A **hash function** chooses the slot. Here the key is a product number, a whole number from 0 up, and the hash is `key MOD 5`. The file starts as five blank records, marked by the impossible key -1.
+  A **hash function** chooses the slot. Here the key is a product number, a whole number from 0 up that fits in 8 bytes, and the hash is `key MOD 5`. The file starts as five blank records, marked by the impossible key -1.
 
   1. Product 13 hashes to slot 3.
   2. Product 24 hashes to slot 4.
   3. Product 38 also hashes to 3, a **collision**. It tries the next slot, finds 24 there, and wraps round to slot 0.
 
-  Trying successive slots is called *linear probing*. A search follows the same trail, comparing keys as it goes. It can give up at the first empty slot, because the record would have been stored there. Saving a key again overwrites its old record.
+  Trying successive slots is called *linear probing*. A search tries the same slots, comparing keys as it goes. It can give up at the first empty slot, because the record would have been stored there. Saving a key again overwrites its old record.
 
   ## Records or bytes
 
@@ -126,7 +126,7 @@ explanationMd: |
 
   ## Leave some room
 
-  With half the slots free, a search reads fewer than three records on average, however big the file is, and holds just one in memory. As the file fills, the trails lengthen until a search may visit every slot.
+  With half the slots free and the keys well spread, a search reads fewer than three records on average, however big the file is, and holds just one in memory. As the file fills, collisions increase until a search may visit every slot.
 
   Deleting needs care too. Blank out product 24 and the search for 38 stops early. Mark the slot as *deleted* instead, so that searches carry on past it. Real programs leave such details to `dbm` or `sqlite3`.
 questions:
@@ -145,7 +145,7 @@ questions:
     incorrectAnswers:
       - It passes slot 1 and finds 16 in slot 2
       - It reads every slot and reports no match
-    explanation: An empty slot tells the search that no key ever had to probe beyond it. A separate marker for deleted records keeps the trail intact.
+    explanation: An empty slot tells the search that no key ever had to probe beyond it. A separate marker for deleted records lets the search carry on.
 testCases:
   - expectedOutput: Slot 0 has price 7.5
   - inputs: { target: '13' }
@@ -164,3 +164,5 @@ testCases:
     expectedOutput: "No room for 38\nNot found"
   - inputs: { prices: '[(-1, 1.5), (2.5, 1.5), (0, 6.0)]', target: '0' }
     expectedOutput: "Invalid key: -1\nInvalid key: 2.5\nSlot 0 has price 6.0"
+  - inputs: { prices: '[(9223372036854775808, 1.5)]' }
+    expectedOutput: "Invalid key: 9223372036854775808\nNot found"

@@ -5,7 +5,7 @@ order: 2
 tags: [round, floor, ceiling, truncate, bankers rounding, floating point, decimal places, beginner, exam]
 relatedIds: [div-and-mod, input-and-output, total-count-average]
 algorithm: |
-  // Halves round away from zero.
+  // Rounds halves away from zero.
   FUNCTION RoundHalfUp(x)
   BEGIN
     whole ← INT(ABS(x))
@@ -30,8 +30,8 @@ python: |
   import math
 
 
-  # Halves round away from zero.
   def round_half_up(x):
+      """Round halves away from zero."""
       whole = int(abs(x))
       fraction = abs(x) - whole
       if fraction >= 0.5:
@@ -64,7 +64,7 @@ explanationMd: |
 
   ## Breaking the tie
 
-  At school, a half rounds away from zero: 2.5 becomes 3 and -2.5 becomes -3. `RoundHalfUp` does that. Over thousands of positive values, though, it pushes the total too high.
+  The usual school rule is called *half up*, where "up" means away from zero: 2.5 becomes 3 and -2.5 becomes -3. `RoundHalfUp` does that. Over thousands of positive values, though, it pushes the total too high.
 
   `ROUND` and Python's `round` send a half to the **even** neighbour, so the errors tend to cancel. That makes 2.5 round to 2, and 3.5 to 4. This is also known as banker's rounding.
 
@@ -82,10 +82,10 @@ questions:
     correctAnswer: '`CEILING(n / 6)`'
     incorrectAnswers: ['`ROUND(n / 6)`', '`FLOOR(n / 6) + 1`', '`INT(n / 6)`']
     explanation: Even one spare egg needs another box, so any fraction must go up. Adding 1 to the floor wastes a box when `n` is a multiple of 6.
-  - prompt: In Python, what is `round(4.5) + round(5.5)`?
-    correctAnswer: '10'
-    incorrectAnswers: ['11', '9']
-    explanation: Each half goes to its even neighbour, giving 4 + 6. The school rule would give 5 + 6, one more than the true sum.
+  - prompt: In Python, what are `round(4.5)` and `round(5.5)`, in that order?
+    correctAnswer: 4 and 6
+    incorrectAnswers: [5 and 6, 4 and 5, 5 and 5]
+    explanation: Each half goes to its even neighbour, so 4.5 goes down and 5.5 goes up. The school rule would give 5 and 6.
 testCases:
   - expectedOutput: "Floor: -3\nCeiling: -2\nTruncated: -2\nHalf even: -2\nHalf up: -3"
   - inputs: { x: '2.5' }

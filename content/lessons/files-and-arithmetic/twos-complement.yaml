@@ -103,7 +103,7 @@ explanationMd: |
   11101110   plus 1
   ```
 
-  Check it: -128 + 64 + 32 + 8 + 4 + 2 = -18. The trick works because a byte and its flipped copy add up to `11111111`, which is -1. One more makes zero.
+  Check it: -128 + 64 + 32 + 8 + 4 + 2 = -18. The trick works because a byte and its flipped copy add up to `11111111`, which is -1. Adding 1 to the copy makes their sum zero, so it must be the negative.
 
   ## Column by column
 
@@ -115,7 +115,7 @@ explanationMd: |
   = 00011011    27
   ```
 
-  A carry leaves the last column and is thrown away. `AddBits` never looks at the signs, which is why a processor can add and subtract with the same circuit.
+  A carry leaves the leftmost column and is thrown away. `AddBits` never looks at the signs, which is why a processor can add and subtract with the same circuit.
 
   ## When the answer does not fit
 
