@@ -7,4 +7,4 @@ def generate_inputs(rng):
 
 
 def print_expected_output(numbers):
-    print("Use integers, 0 or more" if min(numbers, default=0) < 0 else sorted(numbers))
+    print("Values must be 0 or more" if min(numbers, default=0) < 0 else sorted(numbers))

@@ -1,5 +1,5 @@
 title: Binary search on the answer
-summary: Guess an answer, test it and halve the range of guesses.
+summary: Find the smallest value that works by halving a range of guesses.
 difficulty: hard
 order: 21
 tags: [parametric search, bisection, monotonic, ship packages, minimize maximum, interview, competitive]
@@ -42,7 +42,8 @@ algorithm: |
     OUTPUT "Give at least 1 parcel and 1 day"
   ELSE IF MIN(weights) ≤ 0 THEN
     OUTPUT "Weights must be positive"
-  ELSE IF NOT IS_DIGIT(STRING(SUM(weights))) THEN
+  ELSE IF NOT IS_INTEGER(SUM(weights)) THEN
+    // One real makes the sum a real.
     OUTPUT "Weights must be integers"
   ELSE
     OUTPUT FindCapacity(weights, max_days)
@@ -78,6 +79,7 @@ python: |
   elif min(weights) <= 0:
       print("Weights must be positive")
   elif not isinstance(sum(weights), int):
+      # One float makes the sum a float.
       print("Weights must be integers")
   else:
       print(find_capacity(weights, max_days))
@@ -103,7 +105,7 @@ explanationMd: |
    12   13    12   3   yes
   ```
 
-  The range closes on 12. Each test reads n parcels, and a total weight of S needs about log₂ S tests. Even a billion possible capacities take only 30.
+  The range closes on 12. Each test reads n parcels, and a total weight of S needs about log₂ S tests. Even a billion possible capacities need only 30 tests.
 
   > Stepping to `mid + 1` assumes that the answer is whole, so the weights must be positive integers. Scale 2.5 kg up to 2,500 g.
 
@@ -111,9 +113,9 @@ explanationMd: |
 
   - Stopping when the count equals 3. A capacity of 14 takes three days, but so does 12.
   - Setting `high` to `mid - 1` after a yes. That guess may be the best there is.
-  - Starting `low` at 1. The day counter assumes that every parcel fits in an empty van.
+  - Starting `low` at 1. `CountDays` assumes that every parcel fits in an empty van.
 
-  Look for this pattern whenever a problem asks you to minimise a maximum. In Python, `bisect.bisect_left` can do the halving if you give it a `range` of candidates, the target `True` and your test as its `key`.
+  Look for this pattern whenever a problem asks you to minimise a maximum. In Python, `bisect.bisect_left` can do the halving if you give it a `range` of candidates, the target `True` and your test as its `key`. It returns an index, so add the start of the range to get the capacity.
 questions:
   - prompt: Parcels of `[5, 4, 6, 2]` are loaded in that order into a van of capacity 8, one load a day. How many days does it take?
     correctAnswer: '3'

@@ -33,8 +33,9 @@ algorithm: |
       ENDIF
     ENDWHILE
     // Only one half still has items.
-    rest ← SLICE(left, i) + SLICE(right, j)
-    RETURN merged + rest
+    EXTEND(merged, SLICE(left, i))
+    EXTEND(merged, SLICE(right, j))
+    RETURN merged
   END
 
   numbers ← [6, 2, 7, 1, 5, 3]
@@ -60,8 +61,9 @@ python: |
               merged.append(right[j])
               j += 1
       # Only one half still has items.
-      rest = left[i:] + right[j:]
-      return merged + rest
+      merged.extend(left[i:])
+      merged.extend(right[j:])
+      return merged
 
 
   numbers = [6, 2, 7, 1, 5, 3]
@@ -90,7 +92,7 @@ explanationMd: |
 
   ## Counting the levels
 
-  Sixteen items can be halved four times, giving four levels of merging. The merges on one level handle each item once between them. That makes O(n log n) in total, whether the input is shuffled, reversed or sorted. The price is O(n) extra memory for the merged lists.
+  Sixteen items can be halved four times, giving four levels of merging. Together, the merges on one level handle each of the n items once. That makes O(n log n) in total, whether the input is shuffled, reversed or sorted. The price is O(n) extra memory for the merged lists.
 
   ## Ties go to the left
 
@@ -104,7 +106,7 @@ questions:
     correctAnswer: Seven
     incorrectAnswers: [Nine, Ten, Twenty]
     explanation: Each doubling of the list adds one level, and 128 is 32 doubled twice.
-  - prompt: A faulty merge returns `merged` as soon as either list runs out. What does it give for `[3, 8]` and `[1, 5]`?
+  - prompt: A faulty merge returns its result as soon as either list runs out. What does it give for `[3, 8]` and `[1, 5]`?
     correctAnswer: '`[1, 3, 5]`'
     incorrectAnswers: ['`[1, 3]`', '`[1, 3, 8]`', '`[1, 3, 5, 8]`']
     explanation: Taking the 5 uses up the second list and ends the loop. The 8 is still waiting in the first list and is lost.
