@@ -57,9 +57,9 @@ explanationMd: |
 
   ## Knowing when to stop
 
-  Shifting ends at a value that is no larger than the key, or at the front of the list. Either way `j` is now one to the left of the opening, so the key goes to `j + 1`. Equal values never pass each other, which makes the sort stable.
+  Shifting ends at a value that is no larger than the key, or at the front of the list. Either way `j` is now one to the left of the opening, so the key goes to `j + 1`. Equal values never pass each other, and a sort that keeps them in their original order is called **stable**.
 
-  > Keep the `j ≥ 0` test. Without it the pseudocode stops with an error at index -1, but Python reads `items[-1]` as the last item and carries on.
+  > Keep the `j ≥ 0` test. Without it the pseudocode stops with an error at index -1, while Python reads `items[-1]` as the last item and goes on to shift the wrong values.
 
   ## Fast when there is little to do
 
@@ -74,8 +74,8 @@ questions:
   - prompt: Which list needs the fewest shifts in an insertion sort?
     correctAnswer: '`[2, 1, 4, 3]`'
     incorrectAnswers: ['`[2, 3, 4, 1]`', '`[4, 1, 2, 3]`', '`[4, 3, 2, 1]`']
-    explanation: There is one shift for every pair in the wrong order. This list has two such pairs, the reversed list has six and the others have three.
-  - prompt: After shifting, a faulty insertion sort inserts `items[i]` instead of the saved `key`. What does `[9, 2]` become?
+    explanation: There is one shift for every pair in the wrong order. `[2, 1, 4, 3]` has two such pairs, the reversed list has six and the others have three.
+  - prompt: A faulty insertion sort shifts correctly, but then inserts `items[i]` instead of the `key` it saved from there. What does `[9, 2]` become?
     correctAnswer: '`[9, 9]`'
     incorrectAnswers: ['`[2, 9]`', '`[2, 2]`', '`[9, 2]`']
     explanation: Shifting 9 to the right has already overwritten `items[i]`, so the 9 is copied back and the 2 is gone.

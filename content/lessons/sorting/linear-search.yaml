@@ -59,20 +59,20 @@ explanationMd: |
 
   The -1 is only a signal, so test for it before you use the result. Python would accept `numbers[-1]` and hand you the last item without complaint.
 
-  ## Lucky and unlucky searches
+  ## Best, worst and average cases
 
   - Target first: 1 comparison.
   - Target last, or missing: n comparisons for n items.
   - Target somewhere at random: about n / 2 on average.
 
-  Ten times the items means up to ten times the work. For a short list, or a single search, that is hard to beat. For many searches of a long list, sort it once and use binary search.
+  Ten times the items means up to ten times the work, which is written O(n). For a short list, or a single search, that is hard to beat. For many searches of a long list, sort it once and use binary search.
 
   Python has this loop built in. `target in numbers` answers `True` or `False`, while `numbers.index(target)` gives the index and raises `ValueError` if there is none.
 questions:
-  - prompt: What does a linear search for 5 in `[8, 5, 2, 5]` return?
+  - prompt: Which index does a linear search for 5 in `[8, 5, 2, 5]` return?
     correctAnswer: '1'
-    incorrectAnswers: ['2', '3', '5']
-    explanation: The first 5 is the second item, which has index 1. The function returns there and never reaches the other 5.
+    incorrectAnswers: ['2', '3', '4']
+    explanation: The first 5 is the second item, which has index 1 because indexes start at 0. The function returns there and never reaches the other 5.
   - prompt: An unsorted list has 40 items. How many must be checked to be sure that a value is missing?
     correctAnswer: '40'
     incorrectAnswers: ['6', '20', '39']

@@ -82,9 +82,9 @@ explanationMd: |
 
   When `(9, 11)` arrives, it starts after 7. Every interval still to come starts at 9 or later, so none can reach back, and `(1, 7)` is safe to save.
 
-  > Neither view has to say "by start". Tuples are ordered by their first item, with the second breaking ties.
+  > A plain sort is enough to order the intervals by start. Pairs are compared by their first item, with the second breaking ties.
 
-  ## Three details that decide it
+  ## Three easy things to miss
 
   1. **An interval can sit inside the block.** Setting `high ← end` for `(5, 6)` would shrink the block from 7 to 6. Keep the larger end.
   2. **Intervals can just touch.** Testing with `≤` joins `(9, 11)` to `(11, 12)`. If your problem counts those as separate, use `<`.
@@ -92,7 +92,7 @@ explanationMd: |
 
   ## Sorting is the expensive part
 
-  The sweep visits each interval once, which is O(n), so the O(n log n) sort dominates. Data that arrives in time order, such as a server log, can skip the sort. Python's standard library has no interval merger, and this short loop is what real programs use.
+  The sweep visits each interval once, which is O(n), so the O(n log n) sort dominates. Intervals that already arrive in order of start can skip the sort. Python's standard library has no interval merger, and this short loop is what real programs use.
 questions:
   - prompt: What do `(6, 8)`, `(1, 3)` and `(2, 5)` merge into?
     correctAnswer: '`[(1, 5), (6, 8)]`'
@@ -104,7 +104,7 @@ questions:
       - So that their ends are in ascending order as well
       - So that the longest intervals are dealt with first
     explanation: If one interval starts beyond the block's end, all later ones do too. Their ends can still come in any order.
-  - prompt: On an overlap, a faulty merge always takes the new interval's end. What does it make of `(1, 10)` and `(2, 3)`?
+  - prompt: On an overlap, a faulty merge always takes the new interval's end. What does it return for `(1, 10)` and `(2, 3)`?
     correctAnswer: '`[(1, 3)]`'
     incorrectAnswers: ['`[(1, 10)]`', '`[(2, 3)]`', '`[(2, 10)]`']
     explanation: The block keeps its start of 1, but its end is overwritten with 3. The stretch from 3 to 10 disappears.

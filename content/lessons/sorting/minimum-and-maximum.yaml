@@ -72,7 +72,7 @@ explanationMd: |
 
   ## Why not start at zero?
 
-  Setting `maximum ← 0` seems natural, and it works until winter. For `[-8, -3, -5]` nothing beats 0, so the program reports a temperature that never happened. Starting from `items[0]` means the answer is always a real member of the list.
+  Setting `maximum ← 0` seems natural, but it fails when every value is negative. For `[-8, -3, -5]` nothing beats 0, so the program reports a temperature that never happened. Starting from `items[0]` means the answer is always a real member of the list.
 
   An empty list has no first item, and no minimum or maximum either. The program checks for that before it calls the function.
 
@@ -82,7 +82,7 @@ explanationMd: |
 
   `min(numbers)` and `max(numbers)` run this kind of loop for you. Writing it yourself pays off when values arrive one at a time, from a sensor or a keyboard, and you have no need to store them all.
 questions:
-  - prompt: '`maximum` starts as the first item of `[4, 9, 2, 9, 11, 6]`. How many times is it replaced?'
+  - prompt: '`maximum` starts as the first item of `[4, 9, 2, 9, 11, 6]`. How many times does its value change as the rest are read?'
     correctAnswer: '2'
     incorrectAnswers: ['1', '3', '5']
     explanation: The first 9 beats 4, and later 11 beats 9. The second 9 only equals the record, and `>` does not count a tie.
@@ -90,7 +90,7 @@ questions:
     correctAnswer: '0'
     incorrectAnswers: ['2', '6', '8']
     explanation: No item is less than 0, so the starting value survives even though it is not in the list.
-  - prompt: Why can no algorithm find the maximum of an unsorted list in less than O(n) time?
+  - prompt: Why must any algorithm read every item to find the maximum of an unsorted list?
     correctAnswer: Any item it skips might be the largest
     incorrectAnswers:
       - It has to put the items in order first

@@ -83,19 +83,19 @@ explanationMd: |
 
   Halving is simple but can still cost O(n²). With gaps of 8, 4 and 2, items at odd and even indexes never meet until the last pass. Gaps taken from 1, 4, 13, 40, …, largest first, cut the worst case to O(n√n).
 
-  Shell sort is not stable, and in Python `sorted` will beat it. It suits small devices, as it needs neither recursion nor a second list.
+  A shift across a gap can jump over an equal value, so Shell sort is not stable. In Python, `sorted` will beat it, but it suits small devices, as it needs neither recursion nor a second list.
 questions:
   - prompt: What is `[7, 4, 3, 1]` after a Shell sort pass with a gap of 2?
     correctAnswer: '`[3, 1, 7, 4]`'
     incorrectAnswers: ['`[4, 7, 1, 3]`', '`[1, 4, 3, 7]`', '`[1, 3, 4, 7]`']
-    explanation: Indexes 0 and 2 form one group, so 7 and 3 change over. Indexes 1 and 3 form the other, so 4 and 1 do too.
+    explanation: Indexes 0 and 2 form one group, so 7 and 3 swap positions. Indexes 1 and 3 form the other, so 4 and 1 do too.
   - prompt: Shell sort ends with a full insertion sort. How can it be faster than that insertion sort alone?
     correctAnswer: Earlier passes leave values little distance to move
     incorrectAnswers:
       - Earlier passes leave only half of the list to visit
       - Earlier passes let it find positions by binary search
     explanation: Insertion sort pays for every position that a value moves. A shift across a wide gap covers many positions for the price of one.
-  - prompt: Which of these gap sequences sorts every list of ten items?
+  - prompt: With which sequence of gaps does Shell sort put every list of ten items in order?
     correctAnswer: 7, 3, 1
     incorrectAnswers: ['8, 4, 2', '5, 3, 2', '9, 6, 3']
     explanation: Only a gap of 1 compares neighbours. The other sequences change nothing in a list that is sorted apart from its first two items.
