@@ -60,7 +60,7 @@ explanationMd: |
   estate   e:2 s:1 t:2 a:1
   ```
 
-  The keys went in at different times, but dictionaries are equal whenever they hold the same keys with the same values. These two are, so the answer is true.
+  The keys are in a different order, but dictionaries are equal whenever they hold the same keys with the same values. These two are, so the answer is true.
 
   > `GET(counts, key, 0)`, or `counts.get(key, 0)` in Python, supplies 0 for a letter not yet seen. A bare `counts[key] += 1` would raise a `KeyError`.
 
@@ -75,7 +75,7 @@ explanationMd: |
 
   For two plain lower-case words, `sorted(a) == sorted(b)` is shorter and costs O(n log n). `Counter(a) == Counter(b)`, using the `collections` module, is just as short and stays linear.
 questions:
-  - prompt: What does `CountCharacters("A la la")` return?
+  - prompt: Which tally does the anagram check make for `"A la la"`?
     correctAnswer: '`{"a": 3, "l": 2}`'
     incorrectAnswers: ['`{"a": 2, "l": 2}`', '`{"A": 1, "l": 2, "a": 2}`', '`{"a": 3, " ": 2, "l": 2}`']
     explanation: The capital A is put in lower case and counted with the other two. Spaces never reach the dictionary.

@@ -65,13 +65,13 @@ explanationMd: |
 
   Julius Caesar is said to have hidden his messages by writing D for A, E for B and so on. The size of the shift is the **key**. The readable message is the **plaintext**, and the shifted one is the **ciphertext**.
 
-  Letters near the end must wrap round to the start. Number the alphabet from 0 to 25, and a remainder does that for you. Here is `y` with a key of 3:
+  Letters near the end must wrap round to the start. Number the alphabet from 0 to 25, and `MOD 26`, the remainder after dividing by 26, does that for you. `ORD` gives a character's code, and `CHR` turns a code back into a character. Here is `y` with a key of 3:
 
-  1. Subtract the code of `a`: 121 − 97 = 24.
+  1. From the code of `y`, subtract that of `a`: 121 − 97 = 24.
   2. Add the key and wrap: 27 `MOD` 26 = 1.
   3. Add the code of `a` back: 98, which is `b`.
 
-  Capitals use `A` as their base, and everything outside the 26 English letters is copied as it is. One such calculation per character turns `My key` into `Pb nhb`.
+  Capitals are counted from `A` instead, and everything outside the 26 English letters is copied as it is. One such calculation per character turns `My key` into `Pb nhb`.
 
   Do not skip the first step. Taking `MOD 26` of a raw character code wraps at the wrong letter, because 97 is not a multiple of 26.
 

@@ -49,7 +49,7 @@ explanationMd: |
   a to z   97 to 122
   ```
 
-  Both alphabets run in order with no gaps, so every small letter sits exactly **32** above its capital.
+  The capitals run in order with no gaps, as do the small letters, so every small letter sits exactly **32** above its capital.
 
   ## Converting "Gate 4b"
 
@@ -65,17 +65,17 @@ explanationMd: |
 
   ## Beyond A to Z
 
-  This program leaves `é` and `ß` as they are. Python's `text.upper()` and `text.lower()` know the rules for other alphabets, and even turn `ß` into `SS`.
+  This program leaves `é` and `ß` as they are. Python's `text.upper()` knows the rules for other alphabets, and even turns `ß` into `SS`. For small letters, use `text.lower()`.
 questions:
   - prompt: '`ORD("A")` is 65. What is `CHR(68 + 32)`?'
     correctAnswer: '`"d"`'
     incorrectAnswers: ['`"D"`', '`"c"`', '`"e"`']
     explanation: Code 68 is three after A, which is D. Adding 32 moves from a capital to its small letter.
   - prompt: Why does subtracting 32 capitalise every letter from a to z?
-    correctAnswer: Both alphabets have consecutive codes
+    correctAnswer: Codes are consecutive from a to z and from A to Z
     incorrectAnswers:
-      - Each alphabet contains 32 different letters
-      - Every code below 97 is a capital
+      - There are 32 letters in each of the two cases
+      - Every code below 97 belongs to a capital
     explanation: The codes of a and A differ by 32. Each later letter is one higher in both alphabets, so the gap never changes.
   - prompt: What does Python's `sorted(["pear", "Plum", "fig"])` put first, and why?
     correctAnswer: '`"Plum"`, as P has the lowest code'

@@ -70,6 +70,8 @@ explanationMd: |
 
   ## Think about the last edit
 
+  Solve the problem for shorter pieces first and keep the answers in a table. This is **dynamic programming**, hence the name `dp`.
+
   Let `dp[i][j]` be the cost of turning the first `i` letters of `a` into the first `j` of `b`. When both pieces end in the same letter, that letter is free, so copy the cell diagonally up and to the left. When they do not, pay 1 and continue from the cheapest of three neighbours:
 
   - **Above:** delete the letter of `a`.
@@ -92,7 +94,7 @@ explanationMd: |
 
   Building `j` letters from nothing takes `j` insertions, and erasing `i` letters takes `i` deletions. `[i] + [0] * n` joins two lists to make a row that begins with that cost. Zeros along the edges would let you drop the start of a word for free.
 
-  Words of length m and n need m × n small decisions. Plain recursion makes the same ones exponentially many times. If memory is tight, keep just the latest two rows.
+  Words of length m and n need m × n small decisions. Recursion without a table repeats them, and can take exponential time. If memory is tight, keep just the latest two rows.
 
   > For quick "did you mean" suggestions, Python has `difflib.get_close_matches`, though it scores similarity in a different way.
 questions:
@@ -100,7 +102,7 @@ questions:
     correctAnswer: '2'
     incorrectAnswers: ['1', '3', '4']
     explanation: Delete the F and insert an N at the end. Replacing letters position by position would take four edits.
-  - prompt: While turning `a` into `b`, a cell takes the value `dp[i][j - 1] + 1`. Which edit is that?
+  - prompt: '`dp[i][j]` is the cost of turning the first `i` letters of `a` into the first `j` of `b`. It takes the value `dp[i][j - 1] + 1`. Which edit is that?'
     correctAnswer: Inserting `b[j - 1]`
     incorrectAnswers: ['Deleting `a[i - 1]`', 'Replacing `a[i - 1]`']
     explanation: The same `i` letters of `a` have already become the first `j - 1` letters of `b`. All that is missing is one more letter of `b`.

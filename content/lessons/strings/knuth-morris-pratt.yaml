@@ -1,5 +1,5 @@
 title: Knuth-Morris-Pratt search
-summary: Reuse each partial match, so the search never steps back.
+summary: Find a pattern in one pass by reusing each partial match.
 difficulty: hard
 order: 13
 tags: [string, kmp, pattern matching, prefix function, failure function, lps, exam, interview, competitive]
@@ -100,7 +100,7 @@ explanationMd: |
 
   ## The table of fallbacks
 
-  How much survives depends only on the pattern, so it is worked out in advance. `lps[i]` is the length of the **longest prefix that is also a suffix** of the pattern up to index `i`, not counting that whole piece.
+  How much survives depends only on the pattern, so it is worked out in advance. `lps[i]` is the length of the **longest prefix that is also a suffix** of the pattern up to index `i`. A prefix is a beginning and a suffix is an ending, and here both must be shorter than the piece itself. For `ABAB` that is `AB`, so `lps[3]` is 2.
 
   ```text
   pattern  A B A B C
@@ -115,11 +115,11 @@ explanationMd: |
   - Fall back with `WHILE`, not `IF`. The shorter prefix may fail as well.
   - After a full match, fall back again. Resetting `j` to 0 loses overlapping matches.
 
-  > Python would not complain about `lps[-1]`; it would read the last entry. The test `j > 0` is essential.
+  > Test `j > 0` before falling back. Without it, Python quietly reads `lps[-1]`, the last entry, and the loop may never end.
 
   ## Why it is linear
 
-  `j` rises by at most 1 for each of the text's n characters, and every fallback lowers it. There can therefore be at most n fallbacks altogether. The same argument covers the pattern's m characters, giving O(n + m).
+  `j` rises by at most 1 for each of the text's n characters, and every fallback lowers it. There can therefore be at most n fallbacks altogether. The same argument covers the pattern's m characters, giving O(n + m). Apart from the results, only the table takes memory.
 
   `str.find` is faster for a string in memory. KMP suits text that arrives as a stream and cannot be rewound.
 questions:
@@ -128,7 +128,7 @@ questions:
     incorrectAnswers: ['`[0, 1, 0, 1, 2, 3]`', '`[0, 1, 0, 1, 2, 1]`', '`[1, 2, 0, 1, 2, 2]`']
     explanation: The final A cannot extend AA into AAB. The length falls back from 2 to 1, and that A then extends it to 2 again.
   - prompt: KMP has a `WHILE` loop inside its `FOR` loop. Why is the search still linear?
-    correctAnswer: '`j` cannot fall more often than it has risen'
+    correctAnswer: '`j` cannot fall more often than it has already risen'
     incorrectAnswers:
       - '`j` falls at most once for any one character'
       - '`i` skips ahead by `j` after every mismatch'

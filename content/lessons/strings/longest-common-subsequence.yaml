@@ -51,7 +51,7 @@ python: |
   def find_lcs(a, b):
       m, n = len(a), len(b)
       dp = []
-      for i in range(m + 1):
+      for _ in range(m + 1):
           dp.append([0] * (n + 1))
       for i in range(1, m + 1):
           for j in range(1, n + 1):
@@ -87,6 +87,8 @@ explanationMd: |
 
   ## Solve every pair of prefixes
 
+  A **prefix** is the beginning of a string. Dynamic programming stores the answers for short prefixes in a table, `dp`, and builds longer ones from them.
+
   `dp[i][j]` is the best length for the first `i` characters of `a` and the first `j` of `b`. Row 0 and column 0 stand for an empty prefix, so they stay 0.
 
   - If the two prefixes end in the same character, add it to the best answer that came before it: take the **diagonal** cell plus 1.
@@ -106,7 +108,7 @@ explanationMd: |
 
   ## Recover the letters
 
-  Start at the bottom-right 4 and retrace the choices. On a match, keep the letter and move diagonally. Otherwise move to the larger neighbour. The letters arrive as T, N, A, P, so each goes on the front. Breaking ties the other way can give a different answer of equal length.
+  Start at the bottom-right 4 and retrace the choices. On a match, keep the letter and move diagonally. Otherwise move to the larger neighbour, going up if they tie. The letters arrive as T, N, A, P, so each goes on the front. Going left on a tie can give a different answer of equal length.
 
   There are about m × n cells, each filled in constant time. Trying every subsequence of `a` would mean `2^m` candidates.
 
@@ -117,7 +119,7 @@ questions:
     incorrectAnswers: ['2', '4', '5']
     explanation: TON and TOE both work. The words share five letters, but S comes at opposite ends, and N and E are in opposite orders.
   - prompt: You need only the length of the subsequence, not its letters. Which part of the table is enough to keep while filling it?
-    correctAnswer: The current row and the one above
+    correctAnswer: The current row and the one above it
     incorrectAnswers:
       - The first row and the first column
       - The cells on the main diagonal

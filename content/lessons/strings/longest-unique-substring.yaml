@@ -53,7 +53,7 @@ explanationMd: |
 
   The task is to find the longest unbroken stretch of text in which no character appears twice. Keep a **window** from `left` to `right` that always obeys that rule, and let it take in one new character at a time.
 
-  Only the newcomer can cause a repeat. If it is already inside, move `left` just past its earlier copy. The dictionary `last_index` says where that copy is, so there is no searching. `start` and `end` remember the widest window so far.
+  Only the new character can cause a repeat. If it is already inside, move `left` just past its earlier copy. The dictionary `last_index` says where that copy is, so there is no searching. `start` and `end` remember the widest window so far.
 
   For `appeared`:
 
@@ -73,7 +73,7 @@ explanationMd: |
 
   ## Seen is not the same as inside
 
-  Look at the second `a`. The dictionary still lists an `a` at index 0, but the window has already left that behind. Jumping to index 1 would move `left` *backwards* and let both p's in. Comparing the stored index with `left` prevents this, and the default of -1 makes a brand new character fail the same test.
+  Look at the second `a`. The dictionary still lists an `a` at index 0, but the window has already left that behind. Jumping to index 1 would move `left` *backwards* and let both p's in. Comparing the stored index with `left` prevents this, and a character never seen before gets the index -1, which is always outside the window.
 
   > Python's `enumerate(text)` hands you the index and the character together.
 
@@ -81,7 +81,7 @@ explanationMd: |
 
   Starting afresh from every index would read the same characters over and over. Here each is read once, with a couple of dictionary operations, for O(n) time. The dictionary holds one entry for each of the k different characters.
 questions:
-  - prompt: What does the window contain after reading all of `"abcdb"`?
+  - prompt: The window never holds a repeated character. What does it contain after reading all of `"abcdb"`?
     correctAnswer: '`"cdb"`'
     incorrectAnswers: ['`"b"`', '`"bcd"`', '`"abcd"`']
     explanation: The earlier b is at index 1, so `left` moves to 2. The best answer is still abcd, but the window has moved on.

@@ -69,7 +69,7 @@ explanationMd: |
 
   ## Usually quick, sometimes not
 
-  In ordinary writing most attempts fail on their first character. Searching for `aaab` in a long row of a's is another story: every attempt fails on its last, giving about n × m comparisons. Apart from the list of results, the only memory used is a few counters.
+  In ordinary writing most attempts fail on their first character. Searching for `aaab` in a long row of a's is another story: every attempt fails only at the final `b`, giving about n × m comparisons. Apart from the list of results, the only memory used is a few counters.
 
   For everyday work, `pattern in text` says whether there is a match, and `text.find(pattern)` gives the first index or -1.
 questions:
@@ -81,7 +81,7 @@ questions:
     correctAnswer: '12'
     incorrectAnswers: ['4', '6', '18']
     explanation: There are 6 − 3 + 1 = 4 starting positions. Each one matches two a's and fails on the b, which is 3 comparisons.
-  - prompt: Python's outer loop is written as `range(n - m)`. Which search in `"stone"` now gives a wrong result?
+  - prompt: For a text of length n and a pattern of length m, a faulty search tries the starts in `range(n - m)`. Which search in `"stone"` gives a wrong result?
     correctAnswer: The search for `"one"`
     incorrectAnswers: ['The search for `"ton"`', 'The search for `"sto"`', 'The search for `"net"`']
     explanation: The loop tries indexes 0 and 1 but not 2, the last one at which three characters fit.

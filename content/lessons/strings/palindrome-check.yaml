@@ -66,21 +66,21 @@ explanationMd: |
 
   A single bad pair proves that the text is not a palindrome, so the function can leave at once. A single good pair proves nothing. The classic mistake is to return true inside the loop, which accepts `test` because of its two t's.
 
-  > Loop while `left < right`, not while they differ. In `noon` the indexes cross without ever being equal.
+  > Loop while `left < right`, not while `left ≠ right`. In `noon` the indexes cross without ever being equal.
 
   ## Or just reverse it
 
-  For a plain lower-case word, `text == text[::-1]` does the job in one line, but it builds a full copy first. The loop here needs only two indexes, and since every turn narrows the gap between them, it takes fewer than n turns.
+  For a plain lower-case word, `text == text[::-1]` does the job in one line, but it builds a full copy first. The loop here needs only two indexes, and since every turn narrows the gap between them, n characters take fewer than n turns.
 questions:
   - prompt: How many pairs of letters are compared before `"reader"` is rejected?
     correctAnswer: '3'
     incorrectAnswers: ['1', '2', '6']
     explanation: The outer r's match and so do the e's. The third pair, a and d, differs.
-  - prompt: What do two indexes save over comparing the text with its reverse?
-    correctAnswer: The memory for a second string
+  - prompt: Why check a palindrome with two indexes instead of comparing the text with its reverse?
+    correctAnswer: It needs no memory for a second string
     incorrectAnswers:
-      - The need to deal with capitals
-      - A running time that is O(n²)
+      - It needs no handling of capitals
+      - It cuts the time from O(n²) to O(n)
     explanation: Both methods take O(n) time and both must handle case. Only the reversal needs an extra n characters of storage.
   - prompt: A faulty version returns true as soon as one pair matches. Which word does it get wrong?
     correctAnswer: '`"river"`'

@@ -49,7 +49,7 @@ explanationMd: |
 
   ## Two different -1s
 
-  In `range(last, -1, -1)` the final -1 is the step. The middle one is where to stop, and Python never includes it. Write 0 there, as the pseudocode does, and the first character goes missing.
+  In `range(last, -1, -1)` the final -1 is the step. The middle one is where to stop, and Python never includes it. The pseudocode's `TO 0` does include 0, but copy that 0 into `range` and the first character goes missing.
 
   The other easy slip is to start at `len(text)`, one past the last index, which fails on the very first read.
 
@@ -65,6 +65,8 @@ explanationMd: |
 
   It is correct, but every `+` copies all that has been built so far, adding up to O(n²) work. Appending to a list and joining once keeps it to O(n).
 
+  Some emoji are stored as several characters, and reversing splits or changes them. A flag is a pair of special letters, so the British GB turns into the Bulgarian BG.
+
   > Outside an exercise, write `text[::-1]`: a slice of the whole string with a step of -1.
 questions:
   - prompt: While reversing `"planet"`, what does `result` hold after three turns of the loop?
@@ -72,7 +74,7 @@ questions:
     incorrectAnswers: ['`["n", "e", "t"]`', '`["a", "l", "p"]`', '`["p", "l", "a"]`']
     explanation: The loop reads indexes 5, 4 and 3 in that order, and each character goes on the end of the list.
   - prompt: Why is `result = char + result` in a loop slow for very long text?
-    correctAnswer: Each turn copies the whole result so far
+    correctAnswer: Each turn copies the whole of the result so far
     incorrectAnswers:
       - Each turn searches the text for the character
       - Each turn counts the text's length again

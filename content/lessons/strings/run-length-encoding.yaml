@@ -80,7 +80,7 @@ explanationMd: |
 
   One loop sits inside another, yet the time is O(n), because `j` never goes back over a character.
 
-  > Test `j < n` first. `AND` stops at a false condition, and that is all that keeps `text[j]` in range on the last run.
+  > Test `j < n` first. When that is false, `AND` skips its second test, so `text[j]` is never read past the end.
 
   ## Getting it all back
 
@@ -102,7 +102,7 @@ questions:
     correctAnswer: '`ABABAB`'
     incorrectAnswers: ['`AAABBB`', '`AABBCC`', '`ABBBBA`']
     explanation: Six runs need 12 bytes, twice the original. A repeating pattern is no help unless equal characters are side by side.
-  - prompt: After saving a run, a faulty encoder does `i ← i + 1` instead of `i ← j`. Which counts does it record for `"AAA"`?
+  - prompt: After saving a run, a faulty encoder moves on by one character instead of jumping past the run. Which counts does it record for `"AAA"`?
     correctAnswer: 3, 2, 1
     incorrectAnswers: ['1, 1, 1', '1, 2, 3', '3, 3, 3']
     explanation: It starts again from each A in turn, and measures what is left of the same run every time.

@@ -12,14 +12,15 @@ algorithm: |
     words ← []
     start ← 0
     FOR i ← 0 TO LENGTH(text) - 1 DO
-      IF text[i] = " " THEN
+      char ← text[i]
+      IF char = " " THEN
         IF start < i THEN
           APPEND(words, SLICE(text, start, i))
         ENDIF
         start ← i + 1
       ENDIF
     ENDFOR
-    // No space ends the last word.
+    // Append the last word, if any.
     IF start < LENGTH(text) THEN
       APPEND(words, SLICE(text, start))
     ENDIF
@@ -32,12 +33,12 @@ python: |
   def split_words(text):
       words = []
       start = 0
-      for i in range(len(text)):
-          if text[i] == " ":
+      for i, char in enumerate(text):
+          if char == " ":
               if start < i:
                   words.append(text[start:i])
               start = i + 1
-      # No space ends the last word.
+      # Append the last word, if any.
       if start < len(text):
           words.append(text[start:])
       return words
@@ -71,7 +72,7 @@ explanationMd: |
 
   `text.split(" ")` is different. It cuts at every single space and keeps the empty pieces, giving `['go', 'to', '', 'bed']`. That suits data such as `"Ada,,36".split(",")`, where a blank field means something.
 questions:
-  - prompt: '`SplitWords` is reading `"we can win"`. What is `start` just after `"can"` has been saved and its space dealt with?'
+  - prompt: '`SplitWords` is reading `"we can win"`. After saving `"can"`, which index does it move `start` to?'
     correctAnswer: '7'
     incorrectAnswers: ['3', '5', '6']
     explanation: The second space is at index 6. The next word can begin no earlier than the index after it.

@@ -72,13 +72,13 @@ explanationMd: |
 
   ## Strings never change
 
-  Joining and slicing both copy characters into a new string, so their cost grows with the size of the result. Reading the length or a single character takes one step.
+  A string is **immutable**: once made, it cannot be altered. Joining and slicing both copy characters into a new string, so their cost grows with the size of the result. Reading the length or a single character takes one step.
 
   You cannot assign to `word[0]`. To get a capital, build a replacement: `"S" + word[1:]`.
 
   ## Digits are text too
 
-  `"2" + "3"` is `"23"`, and `"Age " + 16` is an error. Convert the number first with `str(16)`, or use an f-string such as `f"Age {age}"`.
+  `"2" + "3"` is `"23"`, and `"Age " + 16` is an error. Convert the number first, with `STRING(16)` in the pseudocode or `str(16)` in Python.
 questions:
   - prompt: '`word` holds `"keyboard"`. What is `word[3:6]`?'
     correctAnswer: '`"boa"`'
