@@ -55,15 +55,15 @@ explanationMd: |
 
   **Memoisation** means storing a result the first time you calculate it. Here `memo` maps each `n` to its answer, and all the calls share it.
 
-  The `first` calls dive from 6 down to 1. On the way back up, the memo fills in order:
+  The calls on `n - 1` run first, from 6 all the way down to 1. On the way back up, the memo fills in order:
 
   ```text
   {2: 1, 3: 2, 4: 3, 5: 5, 6: 8}
   ```
 
-  Every `second` call now returns straight away, because it is either a base case or already stored. Each value is added up once, so F(6) takes 11 calls and F(30) takes just 59. The price is O(n) memory for the memo.
+  Each call on `n - 2` then returns straight away, because it is either a base case or already stored. Each value is added up once, so F(6) takes 11 calls and F(30) takes just 59. The price is O(n) memory for the memo and the call stack.
 
-  This is the *top-down* form of **dynamic programming**. It helps only when subproblems overlap. A factorial calculation never asks the same question twice, so it would gain nothing.
+  This is the *top-down* form of **dynamic programming**. It helps only when the same smaller problem comes up more than once. A factorial calculation never asks the same question twice, so it would gain nothing.
 
   > Hand the same memo to both recursive calls. Passing a fresh `{}` gives the right answer at the old, slow speed.
 
@@ -82,14 +82,14 @@ explanationMd: |
       return fib(n - 1) + fib(n - 2)
   ```
 
-  Either version runs out of stack when n is large. A loop that repeats `a, b = b, a + b` avoids that and keeps only two numbers.
+  Either version exceeds Python's recursion limit when n is in the thousands. A loop that repeats `a, b = b, a + b` avoids that and keeps only two numbers.
 questions:
   - prompt: The memoised `Fibonacci(5, {})` has base cases at 0 and 1. In what order are keys stored in the memo?
     correctAnswer: 2, 3, 4, 5
     incorrectAnswers: ['5, 4, 3, 2', '3, 2, 4, 5', '2, 4, 3, 5']
     explanation: The calls start from 5, but none can store its answer until the smaller ones have returned.
   - prompt: Why does memoisation speed up Fibonacci but not a single recursive factorial?
-    correctAnswer: Only Fibonacci meets the same input repeatedly
+    correctAnswer: Only Fibonacci meets the same input more than once
     incorrectAnswers:
       - Only Fibonacci has more than one base case
       - Only Fibonacci has results small enough to store

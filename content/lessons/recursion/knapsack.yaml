@@ -13,7 +13,7 @@ algorithm: |
     best ← [[0] * (capacity + 1)]
     FOR i ← 1 TO LENGTH(items) DO
       weight, value ← items[i - 1]
-      IF NOT IS_DIGIT(STRING(weight)) THEN
+      IF weight < 0 OR NOT IS_INTEGER(weight) THEN
         RAISE "Use whole weights, 0 or more"
       ENDIF
       // Start by leaving the item out
@@ -28,7 +28,8 @@ algorithm: |
 
   PROCEDURE PrintChoices(items, best, w)
   BEGIN
-    OUTPUT "Value:", best[LENGTH(items)][w]
+    total ← best[LENGTH(items)][w]
+    OUTPUT "Value:", ROUND(total, 10)
     FOR i ← LENGTH(items) TO 1 STEP -1 DO
       IF best[i][w] ≠ best[i - 1][w] THEN
         OUTPUT "Take", items[i - 1]
@@ -55,7 +56,7 @@ python: |
       best = [[0] * (capacity + 1)]
       for i in range(1, len(items) + 1):
           weight, value = items[i - 1]
-          if not str(weight).isdigit():
+          if weight < 0 or not isinstance(weight, int):
               raise ValueError("Use whole weights, 0 or more")
           # Start by leaving the item out
           best.append(best[i - 1].copy())
@@ -66,7 +67,8 @@ python: |
 
 
   def print_choices(items, best, w):
-      print("Value:", best[len(items)][w])
+      total = best[len(items)][w]
+      print("Value:", round(total, 10))
       for i in range(len(items), 0, -1):
           if best[i][w] != best[i - 1][w]:
               print("Take", items[i - 1])
@@ -91,7 +93,7 @@ explanationMd: |
 
   ## A table of smaller bags
 
-  `best[i][w]` is the most value you can get from the **first `i` items** with a limit of **`w` kilos**. Each new row brings in one item and compares two options:
+  Dynamic programming solves smaller versions first and stores their answers. `best[i][w]` is the most value you can get from the **first `i` items** with a limit of **`w` kilos**. Each new row brings in one item, written (weight, value), and compares two options:
 
   - *Leave it:* keep the value directly above.
   - *Take it:* add its value to the best that the row above can do with the remaining room.
@@ -151,6 +153,13 @@ testCases:
     expectedOutput: |
       Value: 3
       Take (0, 3)
+  - inputs: { items: '[(1, 1.1), (2, 2.2)]' }
+    expectedOutput: |
+      Value: 3.3
+      Take (2, 2.2)
+      Take (1, 1.1)
+  - inputs: { items: '[(-1, 3)]' }
+    expectedOutput: Use whole weights, 0 or more
   - inputs: { items: '[(1.5, 3)]' }
     expectedOutput: Use whole weights, 0 or more
   - inputs: { capacity: '-1' }

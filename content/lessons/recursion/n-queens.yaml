@@ -1,5 +1,5 @@
 title: N queens
-summary: Place queens row by row, backing up whenever you get stuck.
+summary: Place queens so that none attacks another, backing up when stuck.
 difficulty: hard
 order: 13
 tags: [backtracking, recursion, eight queens, 8 queens, chess, pruning, interview, competitive]
@@ -41,9 +41,9 @@ algorithm: |
   n ← 4
 
   board ← []
-  WHILE LENGTH(board) < n DO
+  FOR i ← 1 TO n DO
     APPEND(board, ["."] * n)
-  ENDWHILE
+  ENDFOR
   IF n < 1 THEN
     OUTPUT "Use at least one queen"
   ELSE IF PlaceQueens(board, [], 0) THEN
@@ -79,7 +79,7 @@ python: |
   n = 4
 
   board = []
-  while len(board) < n:
+  for _ in range(n):
       board.append(["."] * n)
   if n < 1:
       print("Use at least one queen")
@@ -99,9 +99,9 @@ explanationMd: |
 
   Counting rows and columns from 0:
 
-  1. Columns 0 and 2 in the first two rows leave row 2 with no safe square.
+  1. Queens in columns 0 and 2 of the first two rows leave row 2 with no safe square.
   2. Columns 0, 3 and 1 get further, but row 3 is blocked.
-  3. Nothing else works below the corner queen, so she moves to column 1. Columns 3, 0 and 2 then complete the board.
+  3. Nothing else works below the corner queen, so it moves to column 1. Columns 3, 0 and 2 then complete the board.
 
   ```text
   . Q . .
@@ -123,7 +123,7 @@ questions:
   - prompt: On a 4 × 4 board, the only queen is in row 0, column 1. Counting from 0, which columns of row 1 are safe?
     correctAnswer: Column 3 only
     incorrectAnswers: ['Column 0 only', 'Columns 0 and 3', 'Columns 0, 2 and 3']
-    explanation: The queen attacks column 1 straight down, and columns 0 and 2 along her diagonals.
+    explanation: The queen attacks column 1 straight down, and columns 0 and 2 along the diagonals.
   - prompt: Why does the safety test never look for another queen in the same row?
     correctAnswer: Each call puts one queen in its own row
     incorrectAnswers:
@@ -135,7 +135,7 @@ questions:
     incorrectAnswers:
       - A board on which two queens clash
       - The same solved board as before
-    explanation: The first two queens lead to a dead end and then stay there. They block every square tried afterwards, so the search fails.
+    explanation: Queens from failed attempts stay on the board and go on attacking. The first two already cover all of row 2, so no later attempt gets past it.
 testCases:
   - expectedOutput: |
       . Q . .

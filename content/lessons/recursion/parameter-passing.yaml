@@ -65,7 +65,7 @@ explanationMd: |
   - **Assign** to the parameter. This moves the local label to another object, and the caller notices nothing.
   - **Mutate** the object, by appending to it or setting `items[0]`. Both labels are on that object, so the caller sees the change.
 
-  `ReplaceList` and `MutateList` both print `[1, 2, 5]`. But `+` builds a new list, so after the first call the caller still has `[1, 2]`. Only the second call changes the original.
+  `ReplaceList` and `MutateList` both print `[1, 2, 5]`. But `+` builds a new list, so after `ReplaceList` the caller still has `[1, 2]`. Only `MutateList` changes the original.
 
   Lists, dictionaries and sets are *mutable*. Numbers, strings and tuples are *immutable*: they offer no way to be altered. All `DoubleNumber` can do is move its own label from 5 to 10. To get the 10 out, it would have to return it.
 
@@ -92,7 +92,7 @@ questions:
       - The function is given only the items that it reads
     explanation: The parameter is one more name for the existing object. No copy is ever made unless you ask for one.
   - prompt: A Python function runs `text = text.upper()` on its parameter, but the caller's string stays in lower case. What fixes it?
-    correctAnswer: Return the new string and store the result
+    correctAnswer: Return the new string for the caller to store
     incorrectAnswers:
       - Call `text.upper()` without assigning it
       - Give the parameter the caller's variable name

@@ -57,7 +57,7 @@ explanationMd: |
 
   ## The second swap
 
-  The repeated line is no misprint. It reverses the first swap, so that the next turn of the loop begins from the same arrangement. Leave it out and items drift about under the loop, so that some get two turns at the front and others none.
+  The same swap appears again after the recursive call. It reverses the first one, so that the next turn of the loop begins from the same arrangement. Leave it out and A gets two turns at the front, while B gets none.
 
   ## Repeated items
 

@@ -57,7 +57,7 @@ explanationMd: |
 
   A **subroutine** is a named group of statements. Defining it runs nothing. When you *call* it, the program jumps in, does the work, and comes back to carry on from the same spot.
 
-  This program draws two boxes with one piece of drawing code. If you wanted stars instead of hashes, there would be just one line to change.
+  This program draws two boxes with one piece of drawing code. Multiplying a string repeats it, so `"#" * 4` makes the line `####`. If you wanted stars instead of hashes, there would be just one line to change.
 
   There are two kinds of subroutine:
 

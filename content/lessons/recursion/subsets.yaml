@@ -2,7 +2,7 @@ title: Subsets by backtracking
 summary: Find every possible selection by taking or leaving each item.
 difficulty: medium
 order: 9
-tags: [power set, powerset, combinations, include exclude, recursion, interview, competitive]
+tags: [backtracking, power set, powerset, combinations, include exclude, recursion, interview, competitive]
 relatedIds: [permutations, n-queens, bit-manipulation, knapsack]
 timeComplexity: O(n · 2ⁿ)
 spaceComplexity: O(n)
@@ -67,7 +67,7 @@ explanationMd: |
 
   ## Choose, explore, undo
 
-  There is only one `chosen` list, shared by every call. It works because each call leaves the list **exactly as it found it**: whatever is appended is popped again. Without that `POP`, the "leave it out" branch would still contain the item.
+  There is only one `chosen` list, shared by every call. It works because each call leaves the list **exactly as it found it**: whatever is appended is popped again. Undoing a choice in order to try the next is called **backtracking**. Without that `POP`, the "leave it out" branch would still contain the item.
 
   > To collect the subsets instead of printing them, write `results.append(chosen.copy())`. Append `chosen` itself and you get eight references to one list, which is empty by the end.
 

@@ -63,7 +63,7 @@ explanationMd: |
 
   1. Move the smaller tower to the spare peg.
   2. Move the biggest disc to the target.
-  3. Move the smaller tower back on top of it.
+  3. Move the smaller tower from the spare peg to the target.
 
   Stages 1 and 3 are the same puzzle with one disc fewer, so **trust the recursive call** to solve them. Larger discs never get in its way, since anything may sit on them. A tower of no discs needs no moves, and that ends the recursion.
 
@@ -93,7 +93,7 @@ questions:
     correctAnswer: '63'
     incorrectAnswers: ['37', '62', '93']
     explanation: The top five move aside in 31, the largest disc moves once, and the five come back in another 31.
-  - prompt: The first recursive call is mistakenly written `MoveTower(n - 1, source, target, spare)`. What goes wrong first with two discs?
+  - prompt: In `MoveTower(n, source, target, spare)`, the first recursive call is mistakenly written `MoveTower(n - 1, source, target, spare)`. What goes wrong first with two discs?
     correctAnswer: The large disc is put on top of the small one
     incorrectAnswers:
       - The calls never get as far as the base case
