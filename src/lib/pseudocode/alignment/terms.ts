@@ -35,6 +35,8 @@ const FUNCTIONS = indexSynonyms([
   'str string',
   'ceil ceiling',
   'float real',
+  'isinstance isinteger',
+  'isdecimal isdigit',
   'insert appendleft',
   'remove discard del pop popfirst popleft',
 ]);

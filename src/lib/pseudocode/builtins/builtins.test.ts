@@ -18,6 +18,7 @@ test.each([
   ['INT(" -1_000 "), REAL("1e3"), REAL("-inf"), STRING(["a"]) + "!"', "-1000 1000.0 -inf ['a']!"],
   ['ORD("😀"), CHR(97), UPPER("aß"), LOWER("A"), [STRIP(" a ")]', "128512 a ASS a ['a']"],
   ['SPLIT(" a  b "), SPLIT("a,,b", ","), JOIN(["a", "b"], "-")', "['a', 'b'] ['a', '', 'b'] a-b"],
+  ['INT("٤٢"), REAL("１.５")', '42 1.5'],
   ['IS_INTEGER(-3), IS_INTEGER(3.0), IS_INTEGER("3"), IS_INTEGER(TRUE)', 'True False False True'],
   ['IS_DIGIT("12"), IS_DIGIT(""), IS_ALPHA("é字"), IS_ALNUM("a_")', 'True False True False'],
   ['BIT_AND(-1, 6), BIT_OR(4, 1), BIT_XOR(6, 3), BIT_NOT(5)', '6 5 5 -6'],

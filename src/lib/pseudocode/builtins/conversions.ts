@@ -4,14 +4,24 @@ import { convertToText, formatBriefly } from '../values/formatValue';
 import type { BuiltinTable } from './Arguments';
 import { roundArgument } from './numbers';
 
+const DECIMAL_DIGIT = /\p{Nd}/u;
 const INTEGER_TEXT = /^\d+$/;
 const REAL_TEXT = /^(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/;
 
-/** Python allows surrounding whitespace, and an underscore between two digits. */
+/** Unicode encodes the decimal digits of every script in consecutive runs from 0 to 9. */
+function convertToAsciiDigit(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let runStart = codePoint;
+  while (DECIMAL_DIGIT.test(String.fromCodePoint(runStart - 1))) runStart -= 1;
+  return String((codePoint - runStart) % 10);
+}
+
+/** Python allows surrounding whitespace, any script's digits and an underscore between digits. */
 function splitSign(text: string): { isNegative: boolean; magnitudeText: string } {
   const signedText = text
     .trim()
     .toLowerCase()
+    .replace(/(?!\d)\p{Nd}/gu, convertToAsciiDigit)
     .replace(/(\d)_(?=\d)/g, '$1');
   return { isNegative: signedText.startsWith('-'), magnitudeText: signedText.replace(/^[+-]/, '') };
 }
