@@ -32,9 +32,9 @@ const RANK = {
   exactTitle: 0,
   titleWord: 1,
   titlePrefix: 2,
-  titleSubstring: 3,
   /** A tag that abbreviates the lesson's own title, such as `bfs`. */
-  titleAbbreviationTag: 4,
+  titleAbbreviationTag: 3,
+  titleSubstring: 4,
   tagWord: 5,
   tagSubstring: 6,
   summary: 7,
