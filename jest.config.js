@@ -19,6 +19,7 @@ function createPlatformProject(platform) {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeModules.ts'],
     testMatch: ['**/*.test.tsx'],
@@ -29,7 +30,13 @@ module.exports = {
   // The first test of a cold run transforms the whole app.
   testTimeout: 120_000,
   projects: [
-    { ...commonOptions, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
+    {
+      ...commonOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
+      testMatch: ['**/*.test.ts'],
+    },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],

@@ -22,3 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('expo-network', () => jest.requireActual('./fakeNetwork'));
 jest.mock('expo-clipboard', () => jest.requireActual('./fakeClipboard'));
+
+// Reanimated's mock omits `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));

@@ -31,7 +31,7 @@ export function CodeListing({
   // The annotation spans both columns, so each column leaves a gap and it is laid over them.
   return (
     <View style={styles.listing}>
-      <View aria-hidden style={styles.gutter}>
+      <View aria-hidden testID="line-numbers" style={styles.gutter}>
         {lines.map((_, lineIndex) => {
           const isSelected = lineIndex + 1 === selectedLineNumber;
           return (

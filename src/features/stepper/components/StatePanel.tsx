@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl, type Segment } from '@/components/ui/SegmentedControl';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Run } from '@/lib/pseudocode';
 import { CallsPanel } from './CallsPanel';
 import { DataPanel } from './DataPanel';
@@ -12,6 +11,7 @@ import { TraceTablePanel } from './TraceTablePanel';
 
 const PANELS = { data: DataPanel, trace: TraceTablePanel, calls: CallsPanel, output: OutputPanel };
 const MIN_HEIGHT = { regularText: 128, largeText: 220 };
+const MIN_WIDTH_FOR_FULL_LABEL = 385;
 
 type PanelName = keyof typeof PANELS;
 
@@ -24,9 +24,11 @@ export function StatePanel({ run, stepIndex }: Props) {
   const [panelName, setPanelName] = useState<PanelName>('data');
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const minHeight = useHasLargeText() ? MIN_HEIGHT.largeText : MIN_HEIGHT.regularText;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsFullLabel = width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL;
   const segments: Segment<PanelName>[] = [
     { value: 'data', label: 'Data' },
-    { value: 'trace', label: useIsNarrowLayout() ? 'Trace' : 'Trace table' },
+    { value: 'trace', label: fitsFullLabel ? 'Trace table' : 'Trace' },
     { value: 'calls', label: 'Calls' },
     { value: 'output', label: 'Output' },
   ];
