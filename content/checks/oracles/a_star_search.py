@@ -1,6 +1,7 @@
 from itertools import pairwise, permutations
 
 NODES = "ABCDE"
+MAX_ESTIMATE = 20
 
 
 def compute_path_costs(graph, start, goal):
@@ -14,11 +15,12 @@ def compute_path_costs(graph, start, goal):
 
 
 def generate_inputs(rng):
-    """Generate an admissible heuristic `h` that need not be consistent."""
+    """Generate a consistent `h`: the capped distance to `goal` in a graph with lower weights."""
     graph = {u: {v: rng.randint(0, 9) for v in NODES if rng.random() < 0.45} for u in NODES}
     start, goal = rng.sample(NODES, 2)
+    relaxed_graph = {u: {v: rng.randint(0, graph[u][v]) for v in graph[u]} for u in NODES}
     h = {
-        node: rng.randint(0, min(compute_path_costs(graph, node, goal).values(), default=20))
+        node: min([MAX_ESTIMATE, *compute_path_costs(relaxed_graph, node, goal).values()])
         for node in NODES
     }
     return {"graph": graph, "h": h, "start": start, "goal": goal}

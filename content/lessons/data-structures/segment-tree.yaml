@@ -50,6 +50,13 @@ algorithm: |
     RETURN total
   END
 
+  FUNCTION IsValidRange(left, right)
+  BEGIN
+    RETURN (IS_INTEGER(left)
+      AND IS_INTEGER(right)
+      AND 0 ≤ left ≤ right < LENGTH(values))
+  END
+
   // ("sum", left, right) is inclusive.
   // ("set", index, value) updates.
   values ← [5, 2, 7, 3]
@@ -59,13 +66,12 @@ algorithm: |
     ("sum", 0, 2)
   ]
 
-  n ← LENGTH(values)
   tree ← BuildTree(values)
   FOR EACH action, a, b IN commands DO
-    IF action = "sum" AND 0 ≤ a ≤ b < n THEN
+    IF action = "sum" AND IsValidRange(a, b) THEN
       total ← SumRange(tree, a, b)
       OUTPUT "Sum", a, "to", b, "=", total
-    ELSE IF action = "set" AND 0 ≤ a < n THEN
+    ELSE IF action = "set" AND IsValidRange(a, a) THEN
       SetValue(tree, a, b)
       OUTPUT "Index", a, "is now", b
     ELSE
@@ -107,6 +113,14 @@ python: |
       return total
 
 
+  def is_valid_range(left, right):
+      return (
+          isinstance(left, int)
+          and isinstance(right, int)
+          and 0 <= left <= right < len(values)
+      )
+
+
   # ("sum", left, right) is inclusive.
   # ("set", index, value) updates.
   values = [5, 2, 7, 3]
@@ -116,13 +130,12 @@ python: |
       ("sum", 0, 2),
   ]
 
-  n = len(values)
   tree = build_tree(values)
   for action, a, b in commands:
-      if action == "sum" and 0 <= a <= b < n:
+      if action == "sum" and is_valid_range(a, b):
           total = sum_range(tree, a, b)
           print("Sum", a, "to", b, "=", total)
-      elif action == "set" and 0 <= a < n:
+      elif action == "set" and is_valid_range(a, a):
           set_value(tree, a, b)
           print("Index", a, "is now", b)
       else:
@@ -164,7 +177,7 @@ questions:
     correctAnswer: '11'
     incorrectAnswers: ['2', '32', '512']
     explanation: 1,024 halves ten times to reach 1, so the leaf has ten ancestors. No other node includes that value.
-  - prompt: You convert a sum tree to find minimums, but each query still starts its result at 0. What does a query over all of `[6, 4, 9, 5]` return?
+  - prompt: You change a segment tree from sums to minimums, but each query still starts its result at 0. What does a query over all of `[6, 4, 9, 5]` return?
     correctAnswer: '0'
     incorrectAnswers: ['4', '6', '24']
     explanation: The root correctly holds 4, but the minimum of 0 and 4 is 0. The starting value must leave any result unchanged, so it has to be infinity.
@@ -178,3 +191,5 @@ testCases:
     expectedOutput: "Sum 0 to 4 = 8\nSum 1 to 2 = -1"
   - inputs: { commands: '[("sum", 2, 1), ("set", 4, 0), ("max", 0, 1)]' }
     expectedOutput: "Invalid: sum 2 1\nInvalid: set 4 0\nInvalid: max 0 1"
+  - inputs: { commands: '[("sum", 0.5, 2), ("sum", 0, 2.5), ("set", 1.5, 2)]' }
+    expectedOutput: "Invalid: sum 0.5 2\nInvalid: sum 0 2.5\nInvalid: set 1.5 2"
