@@ -1,5 +1,5 @@
 title: Linked list stored in arrays
-summary: Use indexes as links, and chain the spare slots in a free list.
+summary: Build a linked list in fixed arrays, with indexes as the links.
 difficulty: medium
 order: 9
 tags: [free list, free pointer, start pointer, parallel arrays, ordered linked list, exam]
@@ -98,7 +98,7 @@ explanationMd: |
   4           NULL
   ```
 
-  Start at `head` and follow the links through slots 1, 0 and 2 to read C, M, T. The items sit in the order they arrived, while the links keep them in sorted order.
+  Start at `head` and follow the links through slots 1, 0 and 2 to read C, M, T. The items sit in the order they arrived, while the links keep them in sorted order. That is text order, so "10" comes before "9", and "Z" before "a".
 
   ## The second list
 
@@ -119,7 +119,7 @@ explanationMd: |
   free ← slot
   ```
 
-  Memory pools and the FAT file system work like this, since their space is fixed in advance.
+  Games and small devices often manage memory like this, since all the space is set aside in advance.
 
   ## Marking the end
 
@@ -127,17 +127,17 @@ explanationMd: |
 
   > Write `is not None` in full. Python treats 0 as false, so `while slot:` would stop at slot 0.
 questions:
-  - prompt: '`data` is `["R", "K", "B", "W"]`, `links` is `[3, 0, 1, NULL]` and `head` is 2. Which single change removes R from the list?'
+  - prompt: 'A linked list is stored in arrays. `data` is `["R", "K", "B", "W"]`, `links` is `[3, 0, 1, NULL]` and `head` is 2. Which single change removes R from the list?'
     correctAnswer: '`links[1] ← 3`'
     incorrectAnswers: ['`links[0] ← 1`', '`links[2] ← 3`', '`links[3] ← 1`']
     explanation: The list reads B, K, R, W. K comes before R and is in slot 1, so its link must skip to W in slot 3.
-  - prompt: Why are the unused slots linked into a free list?
-    correctAnswer: To find a spare slot without searching
+  - prompt: Why does a linked list stored in arrays chain its unused slots into a free list?
+    correctAnswer: To find a spare slot without searching for one
     incorrectAnswers:
-      - To keep the used slots next to each other
+      - To keep all the used slots next to each other
       - To let the arrays grow when they fill
     explanation: After some deletions the spare slots can be anywhere. `free` always names one of them, and its link names the next.
-  - prompt: An insertion sets `links[slot] ← current` first, and runs `free ← links[slot]` afterwards. The item goes in the middle of the list. Where does `free` point?
+  - prompt: A new item takes `slot`, the first slot of the free list, and is linked into the middle of the main list. Only then does `free ← links[slot]` run. Where does `free` point?
     correctAnswer: At the item after the new one
     incorrectAnswers: [At the item before the new one, At the next unused slot]
     explanation: The link to the next spare slot was overwritten before it was read. `free` now names a slot in use, which the next insertion would destroy.

@@ -62,7 +62,7 @@ explanationMd: |
 
   `scores[2]` reads the 7, and `scores[2] ← 10` replaces it. Counting starts at 0, so the last index is always one less than the length. Asking for `scores[5]` here is an error.
 
-  The slots are equal in size, so the computer can calculate where any of them is. Reading the millionth item is as quick as reading the first: O(1).
+  The slots are equal in size, so the computer can calculate where any of them is. Reading the millionth item is as quick as reading the first. That is written O(1): the time does not grow with the array's length.
 
   ## Making room
 
@@ -77,7 +77,7 @@ explanationMd: |
   write 20    12 20 18  7 15  9
   ```
 
-  Work **from the end backwards**. Going forwards would overwrite each item before it had been copied. An insertion at the front moves all n items, so inserting is O(n).
+  Work **from the end backwards**. Going forwards would overwrite each item before it had been copied. An insertion at the front moves all n items, so inserting is O(n): twice the items, twice the work.
 
   ## Array or list?
 

@@ -1,5 +1,5 @@
 title: Bellman-Ford shortest paths
-summary: Handle negative weights by relaxing every edge, round after round.
+summary: Find the cheapest routes even when some weights are negative.
 difficulty: hard
 order: 25
 tags: [graph, shortest path, single source, negative cycle, relaxation, exam, competitive]
@@ -12,8 +12,8 @@ algorithm: |
   BEGIN
     changed ← FALSE
     FOR EACH u IN graph DO
-      FOR EACH v IN graph[u] DO
-        total ← distance[u] + graph[u][v]
+      FOR EACH v, weight IN ITEMS(graph[u]) DO
+        total ← distance[u] + weight
         IF total < distance[v] THEN
           distance[v] ← total
           changed ← TRUE
@@ -66,8 +66,8 @@ python: |
   def relax_edges(graph, distance):
       changed = False
       for u in graph:
-          for v in graph[u]:
-              total = distance[u] + graph[u][v]
+          for v, weight in graph[u].items():
+              total = distance[u] + weight
               if total < distance[v]:
                   distance[v] = total
                   changed = True
@@ -120,7 +120,7 @@ explanationMd: |
 
   ## The extra round
 
-  A change in round V can mean only one thing: a **negative cycle**, a loop whose weights add up to less than zero. Every lap lowers the cost, so no shortest path exists. Add an edge from D to C with weight −1 to see it happen. Cycles that the start cannot reach go unnoticed.
+  A change in round V can mean only one thing: a **negative cycle**, a loop whose weights add up to less than zero. Every lap lowers the cost, so no shortest path exists. Add an edge from D to C with weight −1 to see it happen. Cycles that the start cannot reach go unnoticed. Use whole-number weights, since rounding can push a decimal loop that totals 0 just below it.
 
   > Use a true infinity, not a big number such as 9999. In Python, `inf - 3` is still `inf`, but 9999 − 3 looks like progress towards a node that cannot be reached.
 questions:
@@ -129,12 +129,12 @@ questions:
     incorrectAnswers: ['0', '1', '4']
     explanation: Going through R reaches Q for 5 − 4 = 1. The next round lowers S from 4 to 1 + 2.
   - prompt: A graph has 6 nodes, and a distance still falls in round 6 of Bellman-Ford. What does that prove?
-    correctAnswer: The start can reach a negative cycle
+    correctAnswer: A negative cycle is reachable from the start
     incorrectAnswers:
-      - The edges were listed in a bad order
+      - The edges were listed in an unlucky order
       - One more round will finish the job
     explanation: Five rounds cover every path that repeats no node, in any edge order. A later improvement must come from going round a loop.
-  - prompt: The program is changed to relax every edge just once. When is it still sure to be right?
+  - prompt: Bellman-Ford is cut down to a single round. When are its distances still sure to be right?
     correctAnswer: When each shortest path's edges are relaxed in order
     incorrectAnswers:
       - When none of the edges has a negative weight

@@ -1,5 +1,5 @@
 title: Breadth-first search
-summary: Visit the nearest nodes first, using a queue.
+summary: Explore a graph from the nearest nodes outwards, using a queue.
 difficulty: medium
 order: 20
 tags: [bfs, graph, traversal, level order, unweighted shortest path, exam, interview, competitive]
@@ -85,7 +85,7 @@ explanationMd: |
   3. C finds nothing new, because E is already marked.
   4. D finds F, the only node three edges away.
 
-  Each node is first reached along a path with the **fewest edges**. Record which node found it, and you can follow those links back to recover the path. If edges have different weights, you need Dijkstra's algorithm instead.
+  Each node is first reached along a path with the **fewest edges**. Record which node found it, and you can follow those links back to recover the path. If edges have different costs, or weights, you need Dijkstra's algorithm instead.
 
   Nodes that cannot be reached from the start are left out. `GET` supplies an empty list for a neighbour with no entry of its own.
 
@@ -109,7 +109,7 @@ questions:
       - No other path to it has a lower total weight
       - No other path to it is equally short
     explanation: Nodes leave the queue in order of how many edges they are from the start. Weights are never read, and several paths may tie.
-  - prompt: Nodes are marked as visited when they leave the queue, instead of when they join it. What can go wrong?
+  - prompt: A breadth-first search marks nodes as visited when they leave the queue, instead of when they join it. What can go wrong?
     correctAnswer: A node can be queued more than once
     incorrectAnswers:
       - A reachable node can be missed

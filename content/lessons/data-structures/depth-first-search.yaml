@@ -1,5 +1,5 @@
 title: Depth-first search
-summary: Follow one path to its end, then back up and try the next.
+summary: Explore a graph by following each path to its end, then backing up.
 difficulty: medium
 order: 21
 tags: [dfs, graph, traversal, recursion, reachability, exam, interview, competitive]
@@ -75,9 +75,9 @@ explanationMd: |
 
   Mark a node before looping over its neighbours. Mark it afterwards and A calls B, which finds A still unmarked and calls it again, without end.
 
-  ## Where the stack is hiding
+  ## The call stack is the stack
 
-  Textbooks say that this search uses a stack, but none appears in the code. The **call stack** does the job: the open calls always spell out the route from the start to the current node.
+  Textbooks say that this search uses a stack, but none appears in the code. The **call stack** does the job: the open calls, those that have not yet returned, always form the route from the start to the current node.
 
   > Python allows about 1,000 open calls by default. For a graph with longer paths, keep the waiting nodes in a list and use `append` and `pop` in a loop.
 
@@ -88,12 +88,12 @@ questions:
     incorrectAnswers: ['P, Q, R, S, T', 'P, Q, S, R, S, T', 'S, Q, T, R, P']
     explanation: The branch through Q is finished first, and it reaches S. By the time R is visited, S is marked and only T is new.
   - prompt: Partway through a recursive depth-first search, which nodes have a call still open?
-    correctAnswer: Those on the route to the current node
+    correctAnswer: Those on the route from the start to the current node
     incorrectAnswers:
-      - Those that have been visited so far
+      - Those that have been visited since the search began
       - Those at the same depth as the current node
     explanation: A call closes once all its neighbours have been tried. Only the chain that led to the current node is still waiting.
-  - prompt: The line that marks a node as visited is moved below the loop. What happens when A and B are each other's neighbours?
+  - prompt: A recursive depth-first search marks a node as visited only after looping over its neighbours. What happens when A and B are each other's neighbours?
     correctAnswer: They call each other until the stack overflows
     incorrectAnswers:
       - They are printed once each, in reverse order

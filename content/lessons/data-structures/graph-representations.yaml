@@ -102,19 +102,19 @@ explanationMd: |
 
   ## Choosing between them
 
-  - **Is A joined to D?** The matrix answers with one look. The list has to be scanned.
-  - **Who are D's neighbours?** The list hands them over. The matrix makes you read all V cells in the row.
+  - **Is A joined to D?** The matrix answers from one cell. A's list has to be scanned.
+  - **Who are D's neighbours?** D's list holds exactly those. The matrix makes you read all V cells in the row.
   - **How much memory?** Lists need O(V + E). A matrix needs O(V²), however few edges there are.
 
   Most real networks are *sparse*, with a handful of edges per node, so lists are the usual choice. A matrix suits small or densely connected graphs.
 
-  > Build each row separately. In Python, `[[0] * n] * n` repeats one shared row, so setting a single cell appears to fill its whole column.
+  > In a weighted matrix, 0 could be a real weight. Mark a missing edge with infinity or `NULL` instead.
 questions:
   - prompt: An undirected graph has the edges P–Q, Q–R and Q–S. With columns in the order P, Q, R, S, what is Q's row of the adjacency matrix?
     correctAnswer: '`[1, 0, 1, 1]`'
     incorrectAnswers: ['`[0, 0, 1, 1]`', '`[1, 1, 1, 1]`', '`[0, 1, 0, 0]`']
     explanation: P–Q counts for both of its ends, so Q is joined to P, R and S. It has no edge to itself.
-  - prompt: A road map has 10,000 junctions, each joined to about four others. Which form needs less memory?
+  - prompt: A road map has 10,000 junctions, each joined to about four others. Which needs less memory, an adjacency list or a matrix?
     correctAnswer: The list, because it stores only real roads
     incorrectAnswers:
       - The matrix, because each cell is just 0 or 1

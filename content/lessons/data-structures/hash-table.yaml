@@ -2,7 +2,7 @@ title: Hash table
 summary: Turn a key into an index, and go straight to where it is stored.
 difficulty: medium
 order: 12
-tags: [hash map, hashmap, hashtable, hashing, collision, chaining, exam, interview]
+tags: [hash map, hashmap, hashtable, hashing, hash function, linear probing, collision, chaining, exam, interview]
 relatedIds: [dictionaries-and-sets, random-access-file, rabin-karp, lru-cache]
 videoId: knV86FlSXJ8
 timeComplexity: O(1) average
@@ -22,7 +22,8 @@ algorithm: |
     index ← HashKey(key, LENGTH(table))
     bucket ← table[index]
     FOR i ← 0 TO LENGTH(bucket) - 1 DO
-      IF bucket[i][0] = key THEN
+      entry ← bucket[i]
+      IF entry[0] = key THEN
         bucket[i] ← (key, value)
         RETURN
       ENDIF
@@ -66,8 +67,8 @@ python: |
   def put_value(table, key, value):
       index = hash_key(key, len(table))
       bucket = table[index]
-      for i in range(len(bucket)):
-          if bucket[i][0] == key:
+      for i, entry in enumerate(bucket):
+          if entry[0] == key:
               bucket[i] = (key, value)
               return
       bucket.append((key, value))
@@ -112,7 +113,7 @@ explanationMd: |
 
   "owl" and "ant" both land in bucket 3. Such **collisions** are unavoidable, as there are more possible keys than buckets. This table uses **chaining**: each bucket is a short list of (key, value) pairs. Looking up "ant" passes over "owl" and then finds 6. A key that is not in its bucket gives `NULL`, printed as `None`.
 
-  Storing checks the bucket too, so the second "cat" replaces the first instead of hiding behind it.
+  Storing checks the bucket too, so the second "cat" replaces the first instead of becoming a duplicate.
 
   The main alternative is **open addressing**, with one entry per slot. Its simplest form, linear probing, tries the following slots until it finds a free one.
 
@@ -120,7 +121,7 @@ explanationMd: |
 
   With short keys spread evenly over enough buckets, each operation averages O(1). If every key lands in one bucket, it is O(n). Real tables guard against that in two ways:
 
-  - They use a hash function that mixes better. Ours sends "cat" and "act" to the same bucket.
+  - They use a hash function that spreads keys more evenly. Ours ignores letter order, so it sends "cat" and "act" to the same bucket.
   - They watch the **load factor**, entries divided by buckets. When it gets high, they make a bigger table and work out a new index for every key.
 
   > Python's `dict` and `set` are hash tables that do both for you. A list cannot be a key, because changing it would change where it belongs.
@@ -130,12 +131,12 @@ questions:
     incorrectAnswers: ['27', '34', '71']
     explanation: 17 and 31 both leave a remainder of 3. The keys 27 and 34 go to bucket 6, and 71 goes to bucket 1.
   - prompt: A chained hash table has a hash function that returns 0 for every key. What happens to lookups?
-    correctAnswer: They stay correct but take O(n) time
+    correctAnswer: They stay correct, but take O(n) time
     incorrectAnswers:
       - They stay correct and take O(1) time
       - They find only the key stored last
     explanation: Chaining keeps every entry, but all of them are in one bucket, so each lookup becomes a linear search.
-  - prompt: A table grows from 5 buckets to 10, but its entries are left where they were. A stored key's codes total 338. What does looking it up do?
+  - prompt: A chained hash table stores the key 338 at index `key MOD bucket_count`. It grows from 5 buckets to 10, but no entry is moved. What does looking up 338 do?
     correctAnswer: It searches bucket 8 and misses it
     incorrectAnswers:
       - It searches bucket 3 and finds it

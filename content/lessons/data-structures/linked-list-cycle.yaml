@@ -29,7 +29,7 @@ algorithm: |
     RETURN NULL
   END
 
-  // The tail links to node cycle_index.
+  // The tail links back to cycle_index.
   // An index out of range gives no cycle.
   values ← [1, 2, 3, 4, 5, 6]
   cycle_index ← 2
@@ -74,7 +74,7 @@ python: |
       return None
 
 
-  # The tail links to node cycle_index.
+  # The tail links back to cycle_index.
   # An index out of range gives no cycle.
   values = [1, 2, 3, 4, 5, 6]
   cycle_index = 2
@@ -107,11 +107,11 @@ explanationMd: |
   fast   1  3  5  3  5
   ```
 
-  ## Finding the entrance
+  ## Finding where the cycle starts
 
   They meet at 5, but the cycle starts at 3. Send `slow` back to the head, then move both one node at a time: `slow` visits 2 and 3 while `fast` visits 6 and 3.
 
-  That is no coincidence. Suppose they first met after k rounds. `fast` had made k extra moves and was on the same node, so k is a whole number of laps. After the restart it stays k moves ahead of `slow`. As soon as `slow` enters the cycle, being whole laps ahead means being on the same node.
+  That is no coincidence. Suppose they first met after k rounds. `fast` had made k extra moves and was on the same node, so k is a whole number of laps. After the restart it stays k moves ahead of `slow`. So when `slow` reaches the cycle's first node, `fast` is whole laps further on, which is that same node.
 
   ## Getting it right
 
@@ -121,21 +121,21 @@ explanationMd: |
 
   Each phase takes at most n rounds. Keeping a set of visited nodes is also O(n) and easier to write, but it stores every node where this method stores two pointers.
 questions:
-  - prompt: In 1 → 2 → 3 → 4 → 5, the node 5 links back to 3. Both pointers start at 1. Where do they first meet after moving?
+  - prompt: In 1 → 2 → 3 → 4 → 5, the node 5 links back to 3. Two pointers start at 1. Each round, `slow` moves one node and `fast` moves two. Where do they first meet after moving?
     correctAnswer: At node 4
     incorrectAnswers: [At node 3, At node 5, At node 2]
     explanation: '`slow` visits 2, 3, 4 while `fast` visits 3, 5, 4. The meeting point is inside the cycle, but need not be its start.'
-  - prompt: What do fast and slow pointers gain over keeping a set of visited nodes?
+  - prompt: When detecting a cycle, what do fast and slow pointers gain over keeping a set of visited nodes?
     correctAnswer: They need O(1) space instead of O(n)
     incorrectAnswers:
       - They need O(log n) time instead of O(n)
       - They never visit the same node twice
     explanation: Both methods take linear time. The set grows with the list, while two pointers are enough for any length.
-  - prompt: The loop tests only `fast ≠ NULL`. What happens on 1 → 2 → 3, which has no cycle?
+  - prompt: A cycle detector tests only `fast ≠ NULL` before running `fast ← fast.next.next`. What happens on 1 → 2 → 3, which has no cycle?
     correctAnswer: It fails on reading `next` from `NULL`
     incorrectAnswers:
       - It reports a cycle starting at node 3
-      - It correctly reports that there is no cycle
+      - It correctly reports no cycle
     explanation: After one round `fast` is on 3, so the loop continues. `fast.next` is now `NULL`, which makes `fast.next.next` an error.
 testCases:
   - expectedOutput: Cycle starts at 3

@@ -134,16 +134,16 @@ explanationMd: |
   Try the three cases that break careless code:
 
   - **The head** (4) has no node before it. The second node becomes the head, which is why the function returns a head for the caller to store.
-  - **The tail** (7) passes its `NULL` link back to the node before.
+  - **The tail** (7) is the last node. The node before it now links to `NULL`.
   - **An absent value** runs `current` off the end, so test for `NULL` before reading `current.value`.
 
   ## Cheap to change, slow to search
 
-  Changing a link takes O(1) time, but getting there takes O(n), as there is no index to jump to. Appending here walks the whole list. Keeping a second pointer to the tail would make it O(1), as adding at the head already is.
+  Changing a link takes O(1) time, but getting there takes O(n), as there is no index to jump to. Appending here walks the whole list, so building n nodes takes O(n²). Keeping a second pointer to the last node would make each append O(1), as adding at the head already is.
 
   > Despite its name, Python's `list` is an array. For quick changes at both ends, use `collections.deque`, which links blocks of items in both directions.
 questions:
-  - prompt: '`head` leads the list 3 → 8 → 5 → 1. What is the list after `head.next ← head.next.next`?'
+  - prompt: '`head` is the first node of the linked list 3 → 8 → 5 → 1. What is the list after `head.next ← head.next.next`?'
     correctAnswer: 3 → 5 → 1
     incorrectAnswers: [8 → 5 → 1, 3 → 8 → 1, 3 → 5 → 5 → 1]
     explanation: '`head.next.next` is the node 5. The head now links straight to it, bypassing 8.'
@@ -151,7 +151,7 @@ questions:
     correctAnswer: Deleting the first node
     incorrectAnswers: [Deleting the last node, Reading the middle value, Counting all the nodes]
     explanation: '`head ← head.next` is all it takes. Each of the others has to follow links through half the list or more.'
-  - prompt: To insert `node` after `current`, you run `current.next ← node` and then `node.next ← current.next`. What does `node` link to?
+  - prompt: To insert `node` after `current` in a linked list, you run `current.next ← node` and then `node.next ← current.next`. What does `node` link to?
     correctAnswer: The new node itself
     incorrectAnswers: [The rest of the old list, The node before it]
     explanation: The first assignment overwrites the only link to the rest of the list, so the second reads `node` back. Set `node.next` first.

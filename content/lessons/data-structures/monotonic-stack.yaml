@@ -68,27 +68,27 @@ explanationMd: |
 
   > The trace shows values, but the stack holds their **indexes**. An index tells you where to write the answer, even when values repeat. Python reads the top one with `stack[-1]`.
 
-  ## Two loops, yet linear
+  ## Why nested loops take only O(n)
 
   A loop inside a loop usually suggests O(n²), so count the pops instead. Each index is pushed once and popped at most once. One item may cause many pops, but the whole run has fewer than n, and each item hits `BREAK` at most once.
 
-  ## The same pattern in disguise
+  ## Related problems
 
   - **Next smaller value:** flip the comparison to `≤`.
   - **Days until it is warmer:** store the distance `i - top`.
   - **Nearest value on the left that is at least as large:** read the top of the stack just before pushing.
 questions:
-  - prompt: A next-greater search has processed 9, 4, 2, 7 and 3, in that order. Which values are still waiting, from bottom to top?
+  - prompt: A monotonic stack is finding next greater values, and has processed 9, 4, 2, 7 and 3. Which values are still on it, from bottom to top?
     correctAnswer: 9, 7, 3
     incorrectAnswers: ['9, 4, 2', '9, 4, 3', '9, 4, 7, 3']
     explanation: 7 is the answer for 2 and for 4, so both are popped. It cannot pop 9, and 3 cannot pop 7.
-  - prompt: Why does the search take O(n) time despite its nested loops?
-    correctAnswer: Each index is popped at most once
+  - prompt: Why does a monotonic stack take O(n) time despite its nested loops?
+    correctAnswer: Each index is pushed and popped at most once
     incorrectAnswers:
-      - Each new item pops at most one index
-      - The stack never grows beyond log n
+      - Each new item pops at most one waiting index
+      - The stack never grows beyond log n items
     explanation: The stack can hold every index and one item can empty it, but there are only n pushes, so there cannot be more than n pops.
-  - prompt: The test that stops the popping is changed from `items[top] ≥ item` to `items[top] > item`. What is the result for `[4, 4, 6]`?
+  - prompt: A next-greater search should stop popping when `items[top] ≥ item`, but tests `items[top] > item` instead. What is the result for `[4, 4, 6]`?
     correctAnswer: '`[4, 6, None]`'
     incorrectAnswers: ['`[6, 6, None]`', '`[None, 6, None]`', '`[6, 4, None]`']
     explanation: An equal value no longer stops the popping, so the second 4 is recorded as the answer for the first, although it is not greater.

@@ -67,7 +67,7 @@ explanationMd: |
 
   > The leading 0 is the sum of no numbers. It makes `prefix` one item longer than the list, and means that a range starting at index 0 needs no special case.
 
-  ## Pay once, ask often
+  ## Build once, query many times
 
   Each total is the previous one plus a single number, so building them takes O(n). After that, any range costs one subtraction, and q queries take O(n + q) in all. Python's `sum(numbers[left:right + 1])` looks just as short, but it walks the range every time, for O(nq) at worst.
 
@@ -82,7 +82,7 @@ explanationMd: |
 
   ## Where it stops working
 
-  Negative numbers are fine, and storing 1 or 0 for each item lets you count matches in a range. But the trick relies on undoing an addition, so it cannot find a range's minimum. It also assumes that the list stays fixed: change one number and every later total is out of date. A segment tree solves both problems.
+  Negative numbers are fine, and storing 1 or 0 for each item lets you count matches in a range. But the trick relies on undoing an addition, so it cannot find a range's minimum. It also assumes that the list stays fixed: change one number and every later total is out of date. A segment tree solves both problems. With decimals, the subtraction can also leave a small rounding error.
 questions:
   - prompt: A list has the prefix sums `[0, 2, 7, 8, 14, 17]`. What is the sum of its items at indexes 1 to 3, inclusive?
     correctAnswer: '12'
@@ -90,9 +90,9 @@ questions:
     explanation: '`prefix[4] - prefix[1]` is 14 − 2. The list is `[2, 5, 1, 6, 3]`, and 5 + 1 + 6 is 12.'
   - prompt: When are prefix sums a poor choice for answering range sums?
     correctAnswer: When the numbers change often
-    incorrectAnswers: [When some numbers are negative, When the ranges overlap a lot]
+    incorrectAnswers: [When some numbers are negative, When many of the ranges overlap]
     explanation: One change can alter up to n totals. Negative numbers and overlapping ranges make no difference to the subtraction.
-  - prompt: '`prefix` starts with a 0. For an inclusive range, you mistakenly use `prefix[right] - prefix[left]`. What is wrong with the sum?'
+  - prompt: 'The list of prefix sums, `prefix`, starts with a 0. For an inclusive range, you mistakenly use `prefix[right] - prefix[left]`. What is wrong with the sum?'
     correctAnswer: It leaves out the item at `right`
     incorrectAnswers:
       - It leaves out the item at `left`

@@ -89,7 +89,7 @@ explanationMd: |
   dequeue  essay map photo
   ```
 
-  The essay, map and photo then print in the order they arrived. A second urgent job would have gone ahead of the first. If you need to rank jobs properly, use a priority queue.
+  The essay, map and photo then print in the order they arrived. A second urgent job would have gone ahead of the first. To serve jobs by several levels of urgency, use a priority queue.
 
   ## Why Python imports deque
 
@@ -102,17 +102,17 @@ explanationMd: |
 
   In exchange, reaching an item in the middle is slower than it is in a list.
 
-  > Check that something is waiting before you dequeue. `popleft` on an empty deque raises `IndexError`, and `while queue:` stops just in time.
+  > Check that something is waiting before you dequeue. `popleft` on an empty deque raises `IndexError`, so the Python loops with `while queue:`, which is true only while an item remains.
 questions:
   - prompt: On an empty queue, you enqueue P, enqueue Q, dequeue, enqueue R, enqueue S and dequeue. What remains, from front to back?
     correctAnswer: R, S
     incorrectAnswers: ['P, R', 'S, R', 'Q, S']
     explanation: Each dequeue takes the item that has waited longest, so P leaves first and Q second.
   - prompt: Why is `popleft()` on a long deque faster than `pop(0)` on a long Python list?
-    correctAnswer: The other items do not have to move
+    correctAnswer: None of the remaining items has to be moved
     incorrectAnswers:
       - The deque keeps its items in sorted order
-      - The list has to search for index 0
+      - The list has to be searched to find index 0
     explanation: A list finds index 0 at once, but must then shift everything else down to fill the gap. A deque just moves its front marker.
   - prompt: You append 1, 2 and 3 to a deque, then empty it with `pop()` where you meant `popleft()`. In what order do the items come out?
     correctAnswer: 3, 2, 1

@@ -46,7 +46,7 @@ python: |
 
 
   entries = [
-      ("Ada", 72), ("Ben", 91), ("Cai", 85)
+      ("Ada", 72), ("Ben", 91), ("Cai", 85),
   ]
 
   players = []
@@ -72,7 +72,7 @@ explanationMd: |
 
   You could keep names in one list and scores in another. Then somebody sorts the scores, and the players end up with each other's results. A **record** prevents this by packing everything about one player into a single value.
 
-  Its parts are called **fields**. Where an array holds many items of one type and numbers them, a record holds a few of any type and names them: here a string, an integer and a Boolean.
+  Its parts are called **fields**. An array numbers its items, which usually share one type. A record names its fields, and their types can differ: here they are a string, an integer and a Boolean.
 
   ## Define, create, use
 
@@ -84,13 +84,13 @@ explanationMd: |
 
   ## Two names, one record
 
-  The search starts with Ada as `best`, switches to Ben because 91 beats 72, and stays with him when it sees Cai's 85. It compares only scores, yet the winner's name comes along for free.
+  The search starts with Ada as `best`, switches to Ben because 91 beats 72, and stays with him when it sees Cai's 85. It compares only scores, but `best` is a whole record, so it also gives the winner's name.
 
   Now look at the final output. The program set `best.is_winner`, and Ben's entry **in the list** changed too. Assigning a record to a variable does not copy it. `best` and `players[1]` are the same record.
 
   ## Records in Python
 
-  Python uses a class, and has no `NEW`. The `@dataclass` line writes the code that fills in the fields, prints them and compares them. Labels such as `int` are hints for readers and tools, and are not checked as the program runs.
+  Python defines a new type with `class`, and has no `NEW`. The `@dataclass` line writes the code that fills in the fields, prints them and compares them. Labels such as `int` are hints for readers and tools, and are not checked as the program runs.
 
   > Name the values, as in `Player(name="Ada", score=72, is_winner=False)`, and you cannot get their order wrong.
 questions:

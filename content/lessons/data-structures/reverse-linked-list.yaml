@@ -87,7 +87,7 @@ explanationMd: |
 
   `current.next` is your only route to the rest of the list, and you are about to overwrite it. `next_node` remembers that route for one round. So the order is always the same: **save** the link, **turn** it, then **advance** both pointers.
 
-  > Return `previous`. By the end `current` is `NULL`, and `head` refers to the last node, so either would seem to lose the list.
+  > Return `previous`. By the end `current` is `NULL`, and `head` refers to the last node, so returning either one loses nodes.
 
   ## Loop or recursion
 
@@ -97,17 +97,17 @@ explanationMd: |
 
   An ordinary Python list has no links to turn. Use `items.reverse()` for that.
 questions:
-  - prompt: You are reversing 4 → 7 → 9 → 2. After two rounds of the loop, which list starts at `previous`?
+  - prompt: A loop reverses the linked list 4 → 7 → 9 → 2, one link per round. After two rounds, what does the reversed part hold?
     correctAnswer: 7 → 4
     incorrectAnswers: ['2 → 9', '4 → 7', '7 → 4 → 9 → 2']
     explanation: The first round detaches 4, and the second puts 7 in front of it. The nodes 9 → 2 are a separate list, led by `current`.
-  - prompt: Why does reversing with a loop need only O(1) extra space?
+  - prompt: Why does reversing a linked list with a loop need only O(1) extra space?
     correctAnswer: It relinks the nodes that already exist
     incorrectAnswers:
       - It frees each old node after copying it
-      - It swaps values inwards from the two ends
+      - It swaps values inwards from both ends
     explanation: No node is created and no value is moved. The only extra storage is `previous`, `current` and `next_node`.
-  - prompt: The function returns `head` instead of `previous`. What list does the caller get from 1 → 2 → 3?
+  - prompt: A function reverses every link of 1 → 2 → 3, but then returns its original `head`. What list does the caller get?
     correctAnswer: Only the node 1
     incorrectAnswers: [Only the node 3, 1 → 2 → 3, 3 → 2 → 1]
     explanation: '`head` still refers to the node 1, whose link was set to `NULL` in the first round. The other two nodes cannot be reached from there.'

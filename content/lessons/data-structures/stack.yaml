@@ -95,7 +95,7 @@ explanationMd: |
 
   ## An array and a pointer
 
-  `top` holds the index of the newest item, or -1 when there is none. A push raises `top` and then writes. A pop reads and then lowers `top`. With three slots:
+  `top` holds the index of the newest item, or -1 when there is none. A push raises `top` and then writes. A pop reads and then lowers `top`. In `commands`, "pop" pops, and any other text, such as "A", is an item to push. With three slots:
 
   ```text
   command  stack   top
@@ -113,7 +113,7 @@ explanationMd: |
 
   No other item ever moves, so both operations take O(1) time. Clearing a popped slot is optional, because anything above `top` is overwritten before it is read again.
 
-  ## The everyday version
+  ## A Python list as a stack
 
   A Python list tracks its own end and grows as needed, so outside an exam you rarely manage `top` yourself:
 
@@ -137,7 +137,7 @@ questions:
       - Printing documents in the order sent
       - Treating the most urgent patient first
     explanation: The last turn you took is the first that you must undo. Printing needs a queue, and ranking by urgency needs a priority queue.
-  - prompt: '`top` points at the newest item, B. A faulty push writes C to `stack[top]` and only then adds 1 to `top`. What goes wrong?'
+  - prompt: 'In a stack, `top` is the index of the newest item, B. A faulty push writes C to `stack[top]` and only then adds 1 to `top`. What goes wrong?'
     correctAnswer: B is overwritten by C
     incorrectAnswers: [C is stored below B, C is stored twice over]
     explanation: The slot at `top` is still in use, so B is lost. `top` then moves on to a slot that holds no item.

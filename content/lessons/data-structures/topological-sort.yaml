@@ -2,7 +2,7 @@ title: Topological sort
 summary: Order tasks by dependency, so each follows the ones it needs.
 difficulty: medium
 order: 22
-tags: [toposort, kahn, dag, graph, dependencies, scheduling, exam, interview, competitive]
+tags: [toposort, topological order, course schedule, kahn, dag, graph, dependencies, scheduling, exam, interview, competitive]
 relatedIds: [breadth-first-search, depth-first-search, queue]
 videoId: cIBFEhD77b4
 timeComplexity: O(V + E)
@@ -12,7 +12,9 @@ algorithm: |
   BEGIN
     counts ← {}
     FOR EACH node IN graph DO
-      counts[node] ← GET(counts, node, 0)
+      IF node NOT IN counts THEN
+        counts[node] ← 0
+      ENDIF
       FOR EACH neighbor IN graph[node] DO
         counts[neighbor] ← GET(counts, neighbor, 0) + 1
       ENDFOR
@@ -67,7 +69,8 @@ python: |
   def count_in_degrees(graph):
       counts = {}
       for node in graph:
-          counts[node] = counts.get(node, 0)
+          if node not in counts:
+              counts[node] = 0
           for neighbor in graph[node]:
               counts[neighbor] = counts.get(neighbor, 0) + 1
       return counts
@@ -121,9 +124,9 @@ explanationMd: |
 
   ## When no order exists
 
-  If two jobs wait for each other, directly or through others, neither count can reach zero. The queue runs dry with nodes left over. Always compare the lengths at the end, or you will quietly return a plan with jobs missing. Only a **directed acyclic graph**, or DAG, can be sorted.
+  If two jobs wait for each other, directly or through others, neither count can reach zero. The queue empties with nodes left over. Always compare the lengths at the end, or you will quietly return a plan with jobs missing. Only a **directed acyclic graph**, or DAG, can be sorted.
 
-  Despite the name, no two nodes are ever compared. Each node is queued once, and each edge is counted up once and down once, for O(V + E) time.
+  Each node is queued once, and each edge is counted up once and down once, for O(V + E) time.
 
   > Python has `graphlib.TopologicalSorter`, but it expects each node to list its *prerequisites*. Give it this lesson's graph unchanged and the order comes out backwards.
 questions:
@@ -137,7 +140,7 @@ questions:
       - Once its first prerequisite is done
       - Once all its dependants are done
     explanation: Its in-degree counts unfinished prerequisites, and the node is queued only when that count is zero.
-  - prompt: A graph has six nodes, but the queue empties after only four have been put in order. What must be true?
+  - prompt: Kahn's algorithm runs on a graph of six nodes, but its queue empties after only four have been put in order. What must be true?
     correctAnswer: The graph contains a cycle
     incorrectAnswers:
       - The graph is in two separate parts
