@@ -1,0 +1,55 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { AppDriver } from './AppDriver';
+import { configureContext } from './browserContext';
+import type { RunningServer } from './httpServer';
+import { startStaticHost } from './staticHost';
+import type { TestDatabase } from './TestDatabase';
+import { startTestServer, type TestServer } from './testServer';
+import { WEB_EXPORT_DIRECTORY } from './webExport';
+
+interface WorkerFixtures {
+  server: TestServer;
+  staticHost: RunningServer;
+}
+
+interface TestFixtures {
+  /** The server's database. Changes are reverted after the test. */
+  database: TestDatabase;
+  /** A fresh install, not yet launched. An uncaught exception in it fails the test. */
+  app: AppDriver;
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  staticHost: [
+    async ({}, provide) => {
+      const staticHost = await startStaticHost(WEB_EXPORT_DIRECTORY);
+      await provide(staticHost);
+      await staticHost.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  database: async ({ server: { database } }, provide) => {
+    const backup = await database.createBackup();
+    await provide(database);
+    await database.restoreBackup(backup);
+  },
+
+  app: async ({ context, page, server, staticHost }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    await configureContext(context, server.url);
+    await provide(new AppDriver(page, staticHost.url));
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
