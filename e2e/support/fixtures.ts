@@ -7,7 +7,13 @@ import type { TestDatabase } from './TestDatabase';
 import { startTestServer, type TestServer } from './testServer';
 import { WEB_EXPORT_DIRECTORY } from './webExport';
 
-interface WorkerFixtures {
+export interface WorkerOptions {
+  /** Imported into the server's database, which is otherwise empty. */
+  contentDirectory: string | undefined;
+  exportDirectory: string;
+}
+
+interface WorkerFixtures extends WorkerOptions {
   server: TestServer;
   staticHost: RunningServer;
 }
@@ -20,9 +26,12 @@ interface TestFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  contentDirectory: [undefined, { scope: 'worker', option: true }],
+  exportDirectory: [WEB_EXPORT_DIRECTORY, { scope: 'worker', option: true }],
+
   server: [
-    async ({}, provide) => {
-      const server = await startTestServer();
+    async ({ contentDirectory }, provide) => {
+      const server = await startTestServer(contentDirectory);
       await provide(server);
       await server.stop();
     },
@@ -30,8 +39,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   staticHost: [
-    async ({}, provide) => {
-      const staticHost = await startStaticHost(WEB_EXPORT_DIRECTORY);
+    async ({ exportDirectory }, provide) => {
+      const staticHost = await startStaticHost(exportDirectory);
       await provide(staticHost);
       await staticHost.stop();
     },

@@ -34,8 +34,11 @@ function waitForPort(child: ChildProcess): Promise<number> {
   });
 }
 
-/** Runs the real server on a free port and a new, migrated database, which `stop` drops. */
-export async function startTestServer(): Promise<TestServer> {
+/**
+ * Runs the real server on a free port and a new, migrated database, which `stop` drops.
+ * The database is empty unless `contentDirectory` is given.
+ */
+export async function startTestServer(contentDirectory?: string): Promise<TestServer> {
   const database = new TestDatabase(await createDatabase());
   let child: ChildProcess | undefined;
 
@@ -48,6 +51,7 @@ export async function startTestServer(): Promise<TestServer> {
   try {
     await database.connect();
     await database.applyMigrations();
+    if (contentDirectory) await database.importContent(contentDirectory);
     child = spawnServerCommand('serve', {
       env: { ...SERVER_ENVIRONMENT, DATABASE_URL: database.url },
       stdio: ['ignore', 'pipe', 'inherit'],

@@ -13,16 +13,18 @@ import { startFaultyProxy } from './faultyProxy';
 const EDITOR_COUNT = 4;
 const TIMEOUT_PER_TRANSACTION_MS = 200;
 
-function readPositiveInteger(variableName: string, defaultValue: number): number {
-  const { [variableName]: text = String(defaultValue) } = process.env;
+function parsePositiveInteger(variableName: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text)) {
     throw new Error(`${variableName} must be a positive integer, received "${text}"`);
   }
   return Number(text);
 }
 
-const seed = readPositiveInteger('CONVERGENCE_SEED', 1);
-const transactionCount = readPositiveInteger('CONVERGENCE_TRANSACTION_COUNT', 500);
+const seed = parsePositiveInteger('CONVERGENCE_SEED', process.env.CONVERGENCE_SEED ?? '1');
+const transactionCount = parsePositiveInteger(
+  'CONVERGENCE_TRANSACTION_COUNT',
+  process.env.CONVERGENCE_TRANSACTION_COUNT ?? '500'
+);
 
 const test = baseTest.extend<{ faultyProxy: RunningServer }>({
   faultyProxy: async ({ server }, provide) => {
