@@ -5,7 +5,7 @@ export interface Alignment {
   stepIndex: number;
   pattern: string;
   offset: number;
-  textLength: number;
+  text: string;
 }
 
 export function listAlignments(run: Run): Alignment[] {
@@ -17,8 +17,6 @@ export function listAlignments(run: Run): Alignment[] {
     const [text, pattern] =
       first.text.length > second.text.length ? [first, second] : [second, first];
     const offset = text.index - pattern.index;
-    return offset < 0
-      ? []
-      : { stepIndex, pattern: pattern.text, offset, textLength: text.text.length };
+    return offset < 0 ? [] : { stepIndex, pattern: pattern.text, offset, text: text.text };
   });
 }

@@ -1,13 +1,14 @@
-import { formatExpression, walkStatements, type Program } from '@/lib/pseudocode';
+import { formatExpression, type Program } from '@/lib/pseudocode';
 
 import { findIndexVariables, type IndexVariable } from './indexVariables';
-import { getPath, listScopeSyntax, type ScopeSyntax } from './scopeSyntax';
+import { flattenScope, getPath, listScopeSyntax, type ScopeSyntax } from './scopeSyntax';
 
 export interface LoopSpan {
   isForEach: boolean;
   targetNames: string[];
   firstLineNumber: number;
   lastLineNumber: number;
+  referencedPaths: ReadonlySet<string | null>;
 }
 
 /** What a scope's source says about how its variables are used. */
@@ -17,7 +18,7 @@ export interface ScopeAnalysis {
   referencedNames: ReadonlySet<string>;
   calledNames: readonly string[];
   indexVariables: readonly IndexVariable[];
-  /** Variables that are subscripted, sliced or looped over. */
+  /** Variables that are sliced, looped over, or subscripted with more than a literal. */
   traversedPaths: ReadonlySet<string>;
   /** The index of the root, 0 or 1, for each list that is used as a binary heap. */
   heapRootIndexes: ReadonlyMap<string, number>;
@@ -48,23 +49,25 @@ function listTraversedPaths({ statements, expressions }: ScopeSyntax): string[] 
     ...statements.map(statement => (statement.kind === 'forEach' ? statement.iterable : undefined)),
     ...expressions.map(expression => {
       if (expression.kind === 'call' && expression.name === 'SLICE') return expression.args[0];
-      return expression.kind === 'index' ? expression.object : undefined;
+      return expression.kind === 'index' && expression.index.kind !== 'literal'
+        ? expression.object
+        : undefined;
     }),
   ];
   return containers.flatMap(container => getPath(container) ?? []);
 }
 
-function listLoops({ statements }: ScopeSyntax): LoopSpan[] {
+function listLoops({ name, statements }: ScopeSyntax): LoopSpan[] {
   return statements.flatMap(loop => {
     if (loop.kind !== 'for' && loop.kind !== 'forEach') return [];
     const targets = loop.kind === 'for' ? [loop.target] : loop.targets;
-    let lastLineNumber = loop.lineNumber;
-    walkStatements(loop.body, statement => (lastLineNumber = statement.lineNumber));
+    const body = flattenScope(name, [], loop.body);
     return {
       isForEach: loop.kind === 'forEach',
       targetNames: targets.flatMap(target => getPath(target) ?? []),
       firstLineNumber: loop.lineNumber,
-      lastLineNumber,
+      lastLineNumber: body.statements.at(-1)?.lineNumber ?? loop.lineNumber,
+      referencedPaths: new Set(body.expressions.map(getPath)),
     };
   });
 }

@@ -9,11 +9,13 @@ export interface IndexVariable {
   name: string;
   containerPath: string;
   axis: Axis;
+  /** True for the end of a SLICE, which lies one past the last item. */
+  isExclusive?: boolean;
 }
 
 /** Variables that bound an index but hold a quantity, not a position. */
 const QUANTITY_NAME =
-  /^[nmk]$|(^|_)(size|count|length|gap|width|height|capacity|amount|limit|total|rows|columns|cols)$/;
+  /^[nm]$|(^|_)(size|count|length|gap|width|height|capacity|amount|limit|rows|columns|cols)$/;
 
 /** The variable of `i`, `i + 1` or `i - 1`. */
 function getOffsetVariable(expression: Expression | undefined): string | null {
@@ -39,10 +41,15 @@ function listDirectIndexes(expression: Expression): IndexVariable[] {
   const createIndex = (container: Expression | undefined, index: Expression, axis: Axis) => {
     const containerPath = getPath(container);
     const name = getBaseVariable(index);
-    return containerPath && name ? [{ name, containerPath, axis }] : [];
+    return containerPath && name && !QUANTITY_NAME.test(name)
+      ? [{ name, containerPath, axis }]
+      : [];
   };
   if (expression.kind === 'call' && expression.name === 'SLICE') {
-    return expression.args.slice(1).flatMap(bound => createIndex(expression.args[0], bound, 0));
+    const [container, ...bounds] = expression.args;
+    return bounds.flatMap((bound, position) =>
+      createIndex(container, bound, 0).map(index => ({ ...index, isExclusive: position === 1 }))
+    );
   }
   if (expression.kind !== 'index') return [];
   const { object, index } = expression;
@@ -54,6 +61,8 @@ function listDirectIndexes(expression: Expression): IndexVariable[] {
 /** Pairs of variables that are assigned from, bounded by or compared with each other. */
 function listRelatedPairs({ statements, expressions }: ScopeSyntax): [string, string][] {
   const pairs: [string, string][] = [];
+  // A variable that holds an element is data, even if it is compared with an index.
+  const elementPaths: (string | null)[] = [];
   const addPair = (first: Expression | undefined, second: Expression | undefined) => {
     const firstName = getOffsetVariable(first);
     const secondName = getOffsetVariable(second);
@@ -63,12 +72,20 @@ function listRelatedPairs({ statements, expressions }: ScopeSyntax): [string, st
     if (statement.kind === 'for') {
       addPair(statement.target, statement.start);
       addPair(statement.target, statement.end);
-    } else if (statement.kind === 'assign' && statement.targets.length === 1) {
-      splitMidpoint(statement.value).forEach(source => addPair(statement.targets[0], source));
+    } else if (statement.kind === 'forEach') {
+      elementPaths.push(...statement.targets.map(getPath));
+    } else if (statement.kind === 'assign') {
+      const { targets, value } = statement;
+      if (value.kind === 'index') elementPaths.push(...targets.map(getPath));
+      (value.kind === 'tuple' ? value.elements : [value]).forEach((element, index) =>
+        splitMidpoint(element).forEach(source => addPair(targets[index], source))
+      );
     }
   }
   for (const expression of expressions) {
-    if (expression.kind === 'comparison') addPair(expression.left, expression.links[0]?.right);
+    if (expression.kind !== 'comparison') continue;
+    const operands = [expression.left, expression.links[0]?.right] as const;
+    if (!operands.some(operand => elementPaths.includes(getPath(operand)))) addPair(...operands);
   }
   return pairs;
 }

@@ -24,8 +24,10 @@ export interface ElementReference {
 }
 
 export interface Pointer extends ElementReference {
+  /** Empty for a FOR EACH loop that unpacks its items. */
   name: string;
   axis: Axis;
+  isExclusive?: boolean;
 }
 
 export interface ActiveLoop extends LoopSpan {
@@ -86,16 +88,27 @@ export function listPointers(
   globalScope: ScopeState | undefined,
   { activeLoops, staleNames }: LoopState
 ): Pointer[] {
-  const indexPointers = scope.analysis.indexVariables.flatMap(({ name, containerPath, axis }) => {
+  const indexPointers = scope.analysis.indexVariables.flatMap(({ containerPath, ...index }) => {
     const resolvePath = (path: string) => findValue(scope, path) ?? findValue(globalScope, path);
     const containerId = getContainerId(resolvePath(containerPath));
-    const key = resolvePath(name);
-    return containerId === null || key === undefined ? [] : { name, containerId, key, axis };
+    const key = resolvePath(index.name);
+    return containerId === null || key === undefined ? [] : { ...index, containerId, key };
   });
-  const loopPointers = activeLoops.flatMap(({ isForEach, headerStepIndex, targetNames }) => {
+  let pointers: Pointer[] = indexPointers.filter(({ name }) => !staleNames.includes(name));
+  const loopPointers: Pointer[] = [];
+  for (const { isForEach, headerStepIndex, targetNames, referencedPaths } of activeLoops) {
     const access = isForEach && getStepEffects(run, headerStepIndex).reads.at(-1);
-    const name = targetNames.length === 1 ? targetNames.join() : 'loop';
-    return access ? { ...convertAccess(access), name, axis: 0 as const } : [];
-  });
-  return [...indexPointers.filter(({ name }) => !staleNames.includes(name)), ...loopPointers];
+    if (!access) continue;
+    const element = convertAccess(access);
+    // An index that a loop over the container never mentions is left over from earlier code.
+    pointers = pointers.filter(
+      ({ containerId, name }) => containerId !== element.containerId || referencedPaths.has(name)
+    );
+    loopPointers.push({
+      ...element,
+      name: targetNames.length === 1 ? targetNames.join() : '',
+      axis: 0,
+    });
+  }
+  return [...pointers, ...loopPointers];
 }

@@ -2,7 +2,8 @@ import { listCalls, type Call, type Program, type Run } from '@/lib/pseudocode';
 
 import { analyzeScopes, type ScopeAnalysis } from './analyzeScopes';
 import { getContainerId, type ContainerId } from './pointers';
-import { createStepContext, listSampleStepIndexes, type StepContext } from './stepContext';
+import { listSampleStepIndexes } from './sampleSteps';
+import { createStepContext, type StepContext } from './stepContext';
 import { listSwaps, type Swap } from './swaps';
 import { findVariableGroups, type VariableGroup } from './variableGroups';
 
@@ -36,7 +37,7 @@ export function profileRun(run: Run, program: Program): RunProfile {
     run,
     analyses,
     samples,
-    groups: findVariableGroups(samples),
+    groups: findVariableGroups(samples, [...analyses.values()]),
     swaps: listSwaps(run),
     calls: listCalls(run),
     accessCounts: countAccesses(run),

@@ -18,7 +18,7 @@ export interface ScopeSyntax {
   expressions: Expression[];
 }
 
-function flattenScope(name: string, parameters: string[], body: Statement[]): ScopeSyntax {
+export function flattenScope(name: string, parameters: string[], body: Statement[]): ScopeSyntax {
   const statements: Statement[] = [];
   const expressions: Expression[] = [];
   walkStatements(body, statement => statements.push(statement));

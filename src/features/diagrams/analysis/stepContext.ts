@@ -3,11 +3,9 @@ import {
   getStepEffects,
   type ProgramState,
   type Run,
-  type Step,
   type VariableWrite,
 } from '@/lib/pseudocode';
 
-import { createRange } from '../collections';
 import type { ScopeAnalysis } from './analyzeScopes';
 import {
   convertAccess,
@@ -18,8 +16,6 @@ import {
   type Pointer,
 } from './pointers';
 import { listScopeStates, type ScopeState } from './scopeStates';
-
-const MAX_SAMPLE_COUNT = 120;
 
 /** Everything that the diagrams of one step are built from. */
 export interface StepContext {
@@ -48,9 +44,9 @@ export function createStepContext(
   // A container shows the pointers of the innermost scope that has any into it.
   const pointers: Pointer[] = [];
   for (const scope of scopes) {
-    const claimedIds = new Set(pointers.map(pointer => pointer.containerId));
-    const candidates = listPointers(run, scope, scopes.at(-1), scope);
-    pointers.push(...candidates.filter(pointer => !claimedIds.has(pointer.containerId)));
+    const isUnclaimed = ({ containerId, axis }: Pointer) =>
+      !pointers.some(pointer => pointer.containerId === containerId && pointer.axis === axis);
+    pointers.push(...listPointers(run, scope, scopes.at(-1), scope).filter(isUnclaimed));
   }
   return {
     stepIndex,
@@ -61,19 +57,4 @@ export function createStepContext(
     writes: writes.map(convertAccess),
     variableWrites,
   };
-}
-
-function changesState({ variableWrites, accesses, event }: Step): boolean {
-  if (variableWrites.length > 0 || event.kind === 'enter' || event.kind === 'file') return true;
-  return accesses.some(access => access.mode !== 'read');
-}
-
-/** The steps that change the program's state; of a long run, an evenly spaced selection. */
-export function listSampleStepIndexes(run: Run): number[] {
-  const indexes = run.steps.flatMap((step, index) =>
-    index === 0 || changesState(step) ? index : []
-  );
-  if (indexes.length <= MAX_SAMPLE_COUNT) return indexes;
-  const stride = (indexes.length - 1) / (MAX_SAMPLE_COUNT - 1);
-  return createRange(MAX_SAMPLE_COUNT).flatMap(index => indexes[Math.round(index * stride)] ?? []);
 }

@@ -1,6 +1,7 @@
 import type { Value } from '@/lib/pseudocode';
 
 import { removeDuplicates } from '../collections';
+import type { ScopeAnalysis } from './analyzeScopes';
 import { isLinkedRecord } from './linkFields';
 import { getContainerId } from './pointers';
 import type { Binding, ScopeState } from './scopeStates';
@@ -17,21 +18,33 @@ export interface VariableGroup {
   /** The values that the variables hold in the sampled steps. */
   values: Value[];
   isTraversed: boolean;
+  hasRowIndex: boolean;
   hasColumnIndex: boolean;
   heapRootIndex: number | undefined;
 }
 
-function createGroup({ variableId, name }: Binding, { analysis }: ScopeState): VariableGroup {
+function createGroup(
+  { variableId, name }: Binding,
+  scope: ScopeState,
+  analyses: readonly ScopeAnalysis[]
+): VariableGroup {
+  // Any definition can use a global. An upper-case one is a lookup constant, not working data.
+  const isShared = scope.frameId === null && name !== name.toUpperCase();
+  const users = isShared
+    ? analyses.filter(({ parameters }) => !parameters.includes(name))
+    : [scope.analysis];
+  const indexes = users
+    .flatMap(user => user.indexVariables)
+    .filter(index => index.containerPath === name);
   return {
     variableIds: [variableId],
     names: [name],
-    scopeNames: [analysis.name],
+    scopeNames: [scope.analysis.name],
     values: [],
-    isTraversed: analysis.traversedPaths.has(name),
-    hasColumnIndex: analysis.indexVariables.some(
-      index => index.containerPath === name && index.axis === 1
-    ),
-    heapRootIndex: analysis.heapRootIndexes.get(name),
+    isTraversed: users.some(user => user.traversedPaths.has(name)),
+    hasRowIndex: indexes.some(index => index.axis === 0),
+    hasColumnIndex: indexes.some(index => index.axis === 1),
+    heapRootIndex: users.find(user => user.heapRootIndexes.has(name))?.heapRootIndexes.get(name),
   };
 }
 
@@ -41,12 +54,16 @@ function mergeGroup(target: VariableGroup, source: VariableGroup): void {
   target.scopeNames.push(...source.scopeNames);
   target.values.push(...source.values);
   target.isTraversed ||= source.isTraversed;
+  target.hasRowIndex ||= source.hasRowIndex;
   target.hasColumnIndex ||= source.hasColumnIndex;
   target.heapRootIndex ??= source.heapRootIndex;
 }
 
 /** The groups of the variables that hold collections, strings or plain records, oldest first. */
-export function findVariableGroups(samples: readonly StepContext[]): VariableGroup[] {
+export function findVariableGroups(
+  samples: readonly StepContext[],
+  analyses: readonly ScopeAnalysis[]
+): VariableGroup[] {
   const groupsByVariableId = new Map<string, VariableGroup>();
   for (const { scopes } of samples) {
     const groupsByValue = new Map<Value, VariableGroup>();
@@ -56,7 +73,7 @@ export function findVariableGroups(samples: readonly StepContext[]): VariableGro
         if (getContainerId(value) === null || isLinkedRecord(value)) continue;
         let group = groupsByVariableId.get(variableId);
         if (!group) {
-          group = createGroup(binding, scope);
+          group = createGroup(binding, scope, analyses);
           const alias = groupsByValue.get(value);
           const isParameter = scope.analysis.parameters.includes(binding.name.split('.')[0] ?? '');
           if (alias && isParameter && !alias.scopeNames.includes(scope.analysis.name)) {
@@ -83,7 +100,7 @@ function mergeReturnedGroups(groups: VariableGroup[]): VariableGroup[] {
     const origin = mergedGroups.find(
       ({ values, scopeNames }) =>
         typeof containerId === 'number' &&
-        values.some(holdsObject) &&
+        holdsObject(values.at(-1) ?? null) &&
         !scopeNames.some(name => group.scopeNames.includes(name))
     );
     if (origin && group.values.every(holdsObject)) mergeGroup(origin, group);

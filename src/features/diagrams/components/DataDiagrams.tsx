@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Run } from '@/lib/pseudocode';
 import { clamp } from '../collections';
 import { PANEL_ROW_GAP } from '../panels/arrangePanels';
-import { planDiagrams, type SizedPicture } from '../planDiagrams';
+import { OVERFLOW_MARGIN, planDiagrams, type SizedPicture } from '../planDiagrams';
 import { DiagramPicture } from './DiagramPicture';
 import { VariableChips } from './VariableChips';
 
@@ -28,7 +28,7 @@ export function DataDiagrams({ run, stepIndex, width, height }: Props) {
       planDiagrams(run, { width: Math.floor(width / scale), height: Math.floor(height / scale) }),
     [run, width, height, scale]
   );
-  const { visibleRows, chips, overflowRows } = useMemo(
+  const { visibleRows, chips, chipRowCount, overflowRows } = useMemo(
     () => drawStep(stepIndex),
     [drawStep, stepIndex]
   );
@@ -43,13 +43,20 @@ export function DataDiagrams({ run, stepIndex, width, height }: Props) {
   return (
     <View testID="data-diagrams" style={[styles.container, { width }]}>
       {visibleRows.map(renderRow)}
-      {chips.length > 0 && <VariableChips chips={chips} scale={scale} />}
-      {overflowRows.map(renderRow)}
+      <VariableChips
+        chips={chips}
+        rowCount={overflowRows.length > 0 ? chipRowCount : 0}
+        scale={scale}
+      />
+      {overflowRows.length > 0 && (
+        <View style={styles.overflow}>{overflowRows.map(renderRow)}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: PANEL_ROW_GAP },
+  overflow: { marginTop: OVERFLOW_MARGIN, gap: OVERFLOW_MARGIN },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
 });

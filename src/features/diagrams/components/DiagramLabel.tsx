@@ -20,7 +20,7 @@ export const DiagramLabel = memo(function DiagramLabel(props: Props) {
       style={[
         styles.label,
         { left: x * scale, top: y * scale, width: width * scale, lineHeight: height * scale },
-        role === 'edge' && { backgroundColor: colors.surface },
+        (role === 'edge' || role === 'pointer') && { backgroundColor: colors.surface },
         role === 'previous' && styles.previous,
       ]}
     />

@@ -6,6 +6,7 @@ import {
   CHIP_GAP,
   CHIP_HEIGHT,
   CHIP_PADDING,
+  LEGEND_MARKER,
   type VariableChip,
 } from '../panels/chips';
 
@@ -13,18 +14,20 @@ const BORDER_WIDTH = 1;
 
 interface Props {
   chips: readonly VariableChip[];
+  /** Rows to reserve, so that content below keeps its position. */
+  rowCount: number;
   scale: number;
 }
 
-export function VariableChips({ chips, scale }: Props) {
+export function VariableChips({ chips, rowCount, scale }: Props) {
   const { colors } = useTheme();
   const textStyle = {
     fontSize: CHIP_FONT_SIZE * scale,
     lineHeight: CHIP_HEIGHT * scale - 2 * BORDER_WIDTH,
   };
   return (
-    <View style={styles.list}>
-      {chips.map(({ variableId, name, text, isWritten, minWidth }) => (
+    <View style={[styles.list, { minHeight: rowCount * (CHIP_HEIGHT * scale + CHIP_GAP) }]}>
+      {chips.map(({ variableId, name, text, isWritten, isLegend, minWidth }) => (
         <View
           key={variableId}
           accessible
@@ -40,6 +43,11 @@ export function VariableChips({ chips, scale }: Props) {
           ]}
         >
           <Text variant="code" color="textMuted" allowFontScaling={false} style={textStyle}>
+            {isLegend && (
+              <Text variant="code" color="success" style={textStyle}>
+                {LEGEND_MARKER}
+              </Text>
+            )}
             {name}{' '}
             <Text variant="code" style={textStyle}>
               {text}
@@ -52,7 +60,7 @@ export function VariableChips({ chips, scale }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
+  list: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', gap: CHIP_GAP },
   chip: {
     maxWidth: '100%',
     paddingHorizontal: CHIP_PADDING - BORDER_WIDTH,

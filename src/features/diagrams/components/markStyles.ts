@@ -23,6 +23,11 @@ export const BOX_STYLES: Record<SceneBox['mark'], BoxStyle> = {
     foreground: 'text',
     border: { color: 'accent', width: 1.25 },
   },
+  filled: {
+    background: 'successMuted',
+    foreground: 'text',
+    border: { color: 'success', width: 0.5 },
+  },
   completed: {
     background: 'successMuted',
     foreground: 'text',
@@ -42,6 +47,7 @@ export const EDGE_STYLES: Record<Mark, { color: ColorRole; width: number; dashes
   current: { color: 'accentText', width: 3 },
   referenced: { color: 'accentText', width: 1.25 },
   written: { color: 'warning', width: 3 },
+  filled: { color: 'success', width: 1.25 },
   completed: { color: 'success', width: 4 },
   excluded: { color: 'codeLineNumber', width: 0.75, dashes: [2, 3] },
 };

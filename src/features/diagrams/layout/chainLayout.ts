@@ -7,7 +7,7 @@ import { createBadgeBox, createNodeBox, measureBadge, type PositionedNode } from
 import { stackPointerLabels } from './pointerLabels';
 import { CAPTION_HEIGHT, createCenteredLabel, measureText, type LayoutFactory } from './scene';
 
-const NODE_HEIGHT = 32;
+const NODE_HEIGHT = 36;
 const MIN_LINK_LENGTH = 16;
 const MAX_LINK_LENGTH = 36;
 const MIN_ARC_HEIGHT = 20;
@@ -64,12 +64,13 @@ export const createChainLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
   const listPointerLabels = (nodes: readonly PositionedNode[]) => {
     const anchors = nodes.flatMap(node =>
       node.pointerNames.map(name => ({
-        text: `↑${name}`,
+        arrow: '↑' as const,
+        name,
         x: getCenter(node).x,
         y: node.y + NODE_HEIGHT + 2,
       }))
     );
-    return stackPointerLabels(anchors, width);
+    return stackPointerLabels(anchors, 2 * pitch, width);
   };
   const bodyHeight = getMaximum(samples, ({ diagram, stepIndex }) => {
     const labels = listPointerLabels(positionNodes(diagram, stepIndex, () => 0));
@@ -87,7 +88,7 @@ export const createChainLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
       const rowHeight = height / rowCount;
       const arcHeight = rowHeight - bodyHeight;
       const nodes = positionNodes(diagram, stepIndex, rowIndex => rowIndex * rowHeight + arcHeight);
-      const isDoublyLinked = diagram.edges.some(edge => edge.side === 'left');
+      const isDoublyLinked = diagram.edges.some(edge => edge.side === 'previous');
       const createCurve = (source: Rectangle, target: Rectangle) => {
         if (source === target) return createLoop(source, -Math.PI / 2);
         const isDistant = source.y === target.y && Math.abs(source.x - target.x) > 1.5 * pitch;

@@ -3,7 +3,7 @@ import type { Sample } from './scene';
 
 /** Node IDs in the order of the `next` links, one array for each fragment. */
 function listFragments({ nodes, edges }: NodeDiagram): string[][] {
-  const nextEdges = edges.filter(edge => edge.side === 'right');
+  const nextEdges = edges.filter(edge => edge.side === 'next');
   const nextIds = new Map(nextEdges.map(edge => [edge.sourceId, edge.targetId]));
   const heads = nodes.filter(node => !nextEdges.some(edge => edge.targetId === node.id));
   const visitedIds = new Set<string>();

@@ -57,11 +57,13 @@ export function areCrossing(first: Segment, second: Segment): boolean {
 }
 
 export function getOverlapArea(first: Rectangle, second: Rectangle): number {
+  if (first.x >= second.x + second.width || second.x >= first.x + first.width) return 0;
+  if (first.y >= second.y + second.height || second.y >= first.y + first.height) return 0;
   const width =
     Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
   const height =
     Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-  return Math.max(0, width) * Math.max(0, height);
+  return width * height;
 }
 
 /** Where the ray from the centre of a circular or pill-shaped `node` to `point` leaves it. */

@@ -1,15 +1,19 @@
 import { clamp, getMaximum, removeDuplicates } from '../collections';
-import type { NodeDiagram } from '../model/types';
+import type { DiagramNode, NodeDiagram } from '../model/types';
 import { connectNodes, createLoop } from './curves';
 import { centerRectangle, type Point } from './geometry';
 import { listEmbeddings, positionGraph, type IndexPair } from './graphPositions';
 import { createNodeScene } from './nodeScene';
-import { createLabel, measureText, type LayoutFactory } from './scene';
+import { measureText, type LayoutFactory } from './scene';
 
 const MAX_NODE_WIDTH = 76;
 const OPPOSITE_EDGE_BEND = 26;
 const LOOP_MARGIN = 28;
-const BADGE_MARGIN = 8;
+const BADGE_MARGIN = 11;
+
+function measureLabel({ label }: DiagramNode): number {
+  return measureText(label.length) + 10;
+}
 
 /** Positions are computed once, for every node and edge that the run ever has. */
 export const createGraphLayout: LayoutFactory<NodeDiagram> = (samples, width) => {
@@ -23,17 +27,13 @@ export const createGraphLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
     if (sourceId !== targetId) pairsByKey.set(pair.join(), pair);
   }
   const pairs = [...pairsByKey.values()];
-  const labelWidth =
-    measureText(
-      getMaximum(allNodes, node => node.label.length),
-      12
-    ) + 12;
+  const labelWidth = getMaximum(allNodes, measureLabel);
   const hasLoops = allEdges.some(edge => edge.sourceId === edge.targetId);
   const badgeMargin = allNodes.some(node => node.badge) ? BADGE_MARGIN : 0;
 
   const centersByHeight = new Map<number, Point[]>();
   const getCenters = (height: number, nodeWidth: number, nodeHeight: number) => {
-    const x = nodeWidth / 2 + width * (ids.length > 3 ? 0.04 : 0.15);
+    const x = nodeWidth / 2 + width * (ids.length > 3 ? 0.05 : 0.15);
     const y = nodeHeight / 2 + (hasLoops ? LOOP_MARGIN : badgeMargin);
     const area = { x, y, width: width - 2 * x, height: height - 2 * y };
     const centers =
@@ -49,12 +49,13 @@ export const createGraphLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
     minHeight,
     maxHeight: minHeight + 110,
     createScene: (diagram, height) => {
-      const nodeHeight = clamp(height / 4.2, 24, ids.length > 8 ? 26 : 36);
+      const nodeHeight = clamp(height / 4.2, 24, ids.length > 8 || labelWidth > 36 ? 26 : 36);
       const size = { width: clamp(labelWidth, nodeHeight, MAX_NODE_WIDTH), height: nodeHeight };
       const centers = getCenters(height, size.width, size.height);
       const nodes = diagram.nodes.flatMap(node => {
         const center = centers[ids.indexOf(node.id)];
-        return center ? { ...node, ...centerRectangle(center, size) } : [];
+        const nodeWidth = clamp(measureLabel(node), nodeHeight, size.width);
+        return center ? { ...node, ...centerRectangle(center, { ...size, width: nodeWidth }) } : [];
       });
       const edges = diagram.edges.flatMap(edge => {
         const source = nodes.find(({ id }) => id === edge.sourceId);
@@ -74,9 +75,7 @@ export const createGraphLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
           curve: connectNodes(source, target, hasOpposite ? OPPOSITE_EDGE_BEND : 0),
         };
       });
-      const scene = createNodeScene(nodes, edges, { width, height }, diagram.isDirected);
-      if (nodes.length === 0) scene.labels.push(createLabel('empty', 'caption', { x: 0, y: 0 }));
-      return scene;
+      return createNodeScene(nodes, edges, { width, height }, diagram);
     },
   };
 };

@@ -7,7 +7,7 @@ import {
   type SimulationNodeDatum,
 } from 'd3-force';
 
-import { createRange, findBest, getSum } from '../collections';
+import { createRange, findBest, getSum, removeDuplicates } from '../collections';
 import {
   areCrossing,
   getDistance,
@@ -18,23 +18,36 @@ import {
   type Segment,
 } from './geometry';
 
-const ATTEMPT_COUNT = 6;
+const SPIRAL_COUNT = 4;
 const TICK_COUNT = 50;
-const ROTATION_COUNT = 24;
+const ROTATION_COUNT = 16;
 const LINK_DISTANCE = 60;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** The indexes of two different nodes. */
 export type IndexPair = readonly [number, number];
 
-function simulateForces(
-  nodeCount: number,
-  pairs: readonly IndexPair[],
-  attemptIndex: number
-): Point[] {
-  const nodes: (SimulationNodeDatum & Point)[] = createRange(nodeCount).map(index =>
-    movePoint({ x: 0, y: 0 }, index * GOLDEN_ANGLE * (attemptIndex + 1), 20 * Math.sqrt(index + 1))
-  );
+/** Columns by distance from the first node, which few edges cross. */
+function createLayeredEmbedding(nodeCount: number, pairs: readonly IndexPair[]): Point[] {
+  const depths = new Map<number, number>([[0, 0]]);
+  for (const [index, depth] of depths) {
+    for (const neighbor of pairs.filter(pair => pair.includes(index)).flat()) {
+      if (!depths.has(neighbor)) depths.set(neighbor, depth + 1);
+    }
+  }
+  const order = removeDuplicates([...depths.keys(), ...createRange(nodeCount)]);
+  const unreachableDepth = Math.max(...depths.values()) + 1;
+  return createRange(nodeCount).map(index => {
+    const column = order.filter(other => depths.get(other) === depths.get(index));
+    return {
+      x: LINK_DISTANCE * (depths.get(index) ?? unreachableDepth),
+      y: LINK_DISTANCE * (column.indexOf(index) - (column.length - 1) / 2),
+    };
+  });
+}
+
+function simulateForces(initialPoints: readonly Point[], pairs: readonly IndexPair[]): Point[] {
+  const nodes: (SimulationNodeDatum & Point)[] = initialPoints.map(point => ({ ...point }));
   const links = pairs.map(([source, target]) => ({ source, target }));
   forceSimulation(nodes)
     .stop()
@@ -47,15 +60,18 @@ function simulateForces(
   return nodes;
 }
 
-/** Drawings of a graph at no particular size: several force layouts and a circle. Deterministic. */
+/** Drawings of a graph at no particular size: columns, force layouts and a circle. Deterministic. */
 export function listEmbeddings(nodeCount: number, pairs: readonly IndexPair[]): Point[][] {
   const circle = createRange(nodeCount).map(index =>
     movePoint({ x: 0, y: 0 }, (2 * Math.PI * index) / nodeCount, LINK_DISTANCE)
   );
-  return [
-    ...createRange(ATTEMPT_COUNT).map(index => simulateForces(nodeCount, pairs, index)),
-    circle,
-  ];
+  const layers = createLayeredEmbedding(nodeCount, pairs);
+  const spirals = createRange(SPIRAL_COUNT, 1).map(turn =>
+    createRange(nodeCount).map(index =>
+      movePoint({ x: 0, y: 0 }, index * GOLDEN_ANGLE * turn, 20 * Math.sqrt(index + 1))
+    )
+  );
+  return [layers, ...[layers, ...spirals].map(points => simulateForces(points, pairs)), circle];
 }
 
 /** Rotates `points` and stretches them over `area`; a nearly straight line stays straight. */
@@ -106,7 +122,7 @@ function getPenalty(
   const meanLength = getSum(segments, segment => getDistance(...segment)) / segments.length;
   segments.forEach((segment, index) => {
     penalty += 10 * (getDistance(...segment) / meanLength - 1) ** 2;
-    penalty += 40 * segments.slice(0, index).filter(other => areCrossing(segment, other)).length;
+    penalty += 60 * segments.slice(0, index).filter(other => areCrossing(segment, other)).length;
   });
   return penalty;
 }

@@ -5,6 +5,7 @@ import {
   CAPTION_HEIGHT,
   createCenteredLabel,
   createLabel,
+  EMPTY_LABEL,
   fitFontSize,
   fitText,
   measureText,
@@ -14,7 +15,7 @@ import {
   type SceneLabel,
 } from './scene';
 
-const MIN_ROW_PITCH = 16;
+const MIN_ROW_PITCH = 15;
 const MAX_ROW_PITCH = 38;
 const CELL_GAP = 2;
 
@@ -98,6 +99,18 @@ export const createGridLayout: LayoutFactory<GridDiagram> = (samples, width) => 
         };
         addLabel(formatRowPointer(header), pointerWidth, pointerWidth);
         addLabel(header.label, gutterWidth - 5, headerWidth);
+        if (cells.every(cell => !cell)) {
+          scene.boxes.push({
+            ...size,
+            key: `${rowIndex}:0`,
+            x: gutterWidth,
+            y,
+            label: '',
+            mark: 'excluded',
+            fontSize,
+            radius: 4,
+          });
+        }
         cells.forEach((cell, columnIndex) => {
           if (!cell) return;
           scene.boxes.push({
@@ -112,7 +125,7 @@ export const createGridLayout: LayoutFactory<GridDiagram> = (samples, width) => 
           });
         });
       });
-      if (rows.length === 0) scene.labels.push(createLabel('empty', 'caption', { x: 0, y: 0 }));
+      if (rows.length === 0) scene.labels.push(EMPTY_LABEL);
       return scene;
     },
   };

@@ -1,6 +1,6 @@
 import { getMaximum } from '../collections';
 import type { IntervalsDiagram } from '../model/types';
-import { createLabel, fitFontSize, fitText, type LayoutFactory } from './scene';
+import { EMPTY_LABEL, fitFontSize, fitText, type LayoutFactory } from './scene';
 
 const MIN_LANE_PITCH = 17;
 const MAX_LANE_PITCH = 30;
@@ -48,7 +48,7 @@ export const createIntervalsLayout: LayoutFactory<IntervalsDiagram> = (samples, 
           radius: 5,
         };
       });
-      const labels = boxes.length === 0 ? [createLabel('empty', 'caption', { x: 0, y: 0 })] : [];
+      const labels = boxes.length === 0 ? [EMPTY_LABEL] : [];
       return { boxes, labels, edges: [] };
     },
   };

@@ -1,10 +1,11 @@
 import { clamp, findBest, getSum } from '../collections';
-import type { DiagramEdge, DiagramNode } from '../model/types';
+import type { DiagramEdge, DiagramNode, NodeDiagram } from '../model/types';
 import { createEdge, getCurvePoint, listCurveObstacles, type Curve } from './curves';
 import { centerRectangle, getCenter, getOverlapArea, type Rectangle, type Size } from './geometry';
 import {
   CAPTION_FONT_SIZE,
   CAPTION_HEIGHT,
+  EMPTY_LABEL,
   fitFontSize,
   fitText,
   measureText,
@@ -14,13 +15,9 @@ import {
 } from './scene';
 
 const EDGE_LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2];
+const RIGHT = [1, 0] as const;
 /** Directions from a node, in order of preference. */
-const SIDES = [
-  [-1, 0],
-  [1, 0],
-  [0, -1],
-  [0, 1],
-] as const;
+const SIDES = [[-1, 0], RIGHT, [0, -1], [0, 1]] as const;
 const CORNERS = [
   [0.8, -0.8],
   [-0.8, -0.8],
@@ -67,7 +64,7 @@ export function createNodeScene(
   nodes: readonly PositionedNode[],
   edges: readonly PositionedEdge[],
   { width, height }: Size,
-  hasArrowheads: boolean
+  { kind, isDirected }: NodeDiagram
 ): Scene {
   const obstacles: Rectangle[] = [...nodes];
   const edgeObstacles = edges.map(edge => listCurveObstacles(edge.curve));
@@ -99,7 +96,12 @@ export function createNodeScene(
   });
   const badges = nodes.flatMap(node => {
     if (!node.badge) return [];
-    const frames = listAdjacentFrames(node, measureBadge(node.badge.label), -1, CORNERS);
+    const frames = listAdjacentFrames(
+      node,
+      measureBadge(node.badge.label),
+      kind === 'tree' ? -2 : 0,
+      kind === 'tree' ? [RIGHT] : CORNERS
+    );
     return createBadgeBox(node, claimFrame(frames));
   });
   const pointerLabels = nodes.flatMap(node => {
@@ -111,7 +113,7 @@ export function createNodeScene(
   });
   return {
     boxes: [...nodes.map(createNodeBox), ...badges],
-    labels: [...edgeLabels, ...pointerLabels],
-    edges: edges.map(edge => createEdge(edge.curve, edge.mark, hasArrowheads)),
+    labels: nodes.length > 0 ? [...edgeLabels, ...pointerLabels] : [EMPTY_LABEL],
+    edges: edges.map(edge => createEdge(edge.curve, edge.mark, isDirected)),
   };
 }

@@ -1,16 +1,40 @@
 import { getOverlapArea, type Point } from './geometry';
-import { CAPTION_HEIGHT, createCenteredLabel, type SceneLabel } from './scene';
+import { CAPTION_HEIGHT, createCenteredLabel, measureText, type SceneLabel } from './scene';
 
 const LABEL_MARGIN = 3;
 
-/** Centres each pointer on its anchor, moving it down a row while it overlaps an earlier one. */
+export interface PointerAnchor extends Point {
+  arrow: '↑' | '←' | '→';
+  name: string;
+}
+
+/** A label wider than `slotWidth` has its arrow, not its centre, at the anchor. */
+function createPointerLabel(
+  { arrow, name, x, y }: PointerAnchor,
+  slotWidth: number,
+  sceneWidth: number
+): SceneLabel {
+  const overhang =
+    arrow === '↑' && measureText(name.length + 1) <= slotWidth ? 0 : measureText(name.length);
+  const isNameFirst = arrow === '→' || x + overhang + LABEL_MARGIN > sceneWidth;
+  const center = { x: x + (isNameFirst ? -overhang : overhang) / 2, y };
+  return createCenteredLabel(
+    isNameFirst ? name + arrow : arrow + name,
+    'pointer',
+    center,
+    sceneWidth
+  );
+}
+
+/** Moves each label down a row while it overlaps an earlier one. */
 export function stackPointerLabels(
-  anchors: readonly (Point & { text: string })[],
+  anchors: readonly PointerAnchor[],
+  slotWidth: number,
   sceneWidth: number
 ): SceneLabel[] {
   const labels: SceneLabel[] = [];
   for (const anchor of anchors) {
-    const label = createCenteredLabel(anchor.text, 'pointer', anchor, sceneWidth);
+    const label = createPointerLabel(anchor, slotWidth, sceneWidth);
     while (labels.some(other => areLabelsTouching(label, other))) label.y += CAPTION_HEIGHT;
     labels.push(label);
   }

@@ -12,7 +12,7 @@ import {
 
 const MIN_ROW_PITCH = 19;
 const MAX_ROW_PITCH = 36;
-const MIN_VISIBLE_ROW_COUNT = 5;
+const MIN_VISIBLE_ROW_COUNT = 3;
 const ROW_GAP = 3;
 const TEXT_INSET = 18;
 const FONT_SIZE = 12;

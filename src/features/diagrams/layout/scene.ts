@@ -68,12 +68,17 @@ export function fitFontSize(length: number, width: number, maxFontSize = VALUE_F
 }
 
 export function fitText(text: string, width: number, fontSize = CAPTION_FONT_SIZE): string {
-  return truncateText(text, Math.max(1, Math.floor(width / (fontSize * CHARACTER_WIDTH_RATIO))));
+  return truncateText(
+    text,
+    Math.max(1, Math.floor((width + 0.01) / (fontSize * CHARACTER_WIDTH_RATIO)))
+  );
 }
 
 export function createLabel(text: string, role: SceneLabel['role'], { x, y }: Point): SceneLabel {
   return { text, role, x, y, width: measureText(text.length), height: CAPTION_HEIGHT };
 }
+
+export const EMPTY_LABEL = createLabel('empty', 'caption', { x: 0, y: 0 });
 
 /** A label centred on `x`, then moved and cut as needed to lie within `sceneWidth`. */
 export function createCenteredLabel(

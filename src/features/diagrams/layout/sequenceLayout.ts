@@ -1,6 +1,6 @@
 import { clamp, getMaximum } from '../collections';
 import type { SequenceCell, SequenceDiagram } from '../model/types';
-import { areLabelsTouching, stackPointerLabels } from './pointerLabels';
+import { areLabelsTouching, stackPointerLabels, type PointerAnchor } from './pointerLabels';
 import {
   CAPTION_HEIGHT,
   createCenteredLabel,
@@ -49,7 +49,7 @@ export function createSequenceLayout(
   const allCells = samples.flatMap(sample => sample.diagram.cells);
   const maxCount = Math.max(
     1,
-    getMaximum(samples, ({ diagram }) => diagram.alignment?.textLength ?? diagram.cells.length)
+    getMaximum(samples, ({ diagram }) => diagram.alignment?.columnCount ?? diagram.cells.length)
   );
   const labelLength = getMaximum(allCells, cell => cell.label.length);
   const textLength = Math.max(
@@ -72,22 +72,29 @@ export function createSequenceLayout(
   };
   const getRowIndex = (index: number) => Math.floor(index / columnCount);
   const listPointerLabels = (diagram: SequenceDiagram, getTop: (index: number) => number) => {
-    const createAnchor = (text: string, index: number) => ({
-      text,
-      x: getCenterX(index, diagram),
-      y: getTop(index),
-    });
-    const lastIndex = Math.max(0, diagram.cells.length - 1);
-    const anchors = diagram.cells.flatMap(({ pointerNames }, index) =>
-      pointerNames.length > 0 ? createAnchor(`↑${pointerNames.join(',')}`, index) : []
-    );
-    const { pointerNamesBefore: before, pointerNamesAfter: after } = diagram;
-    if (before.length > 0) anchors.push({ ...createAnchor(`←${before.join(',')}`, 0), x: 0 });
-    if (after.length > 0) {
-      const anchor = createAnchor(`${after.join(',')}→`, lastIndex);
-      anchors.push({ ...anchor, x: anchor.x + pitch / 2 });
-    }
-    return stackPointerLabels(anchors, width);
+    const createAnchors = (
+      arrow: PointerAnchor['arrow'],
+      names: string[],
+      index: number,
+      shift = 0
+    ) =>
+      names.length > 0
+        ? [
+            {
+              arrow,
+              name: names.join(','),
+              x: getCenterX(index, diagram) + shift,
+              y: getTop(index),
+            },
+          ]
+        : [];
+    const { cells, pointerNamesBefore, pointerNamesAfter } = diagram;
+    const anchors = [
+      ...cells.flatMap((cell, index) => createAnchors('↑', cell.pointerNames, index)),
+      ...createAnchors('←', pointerNamesBefore, 0, -pitch / 2),
+      ...createAnchors('→', pointerNamesAfter, Math.max(0, cells.length - 1), pitch),
+    ];
+    return stackPointerLabels(anchors, pitch, width);
   };
 
   const captionKind = samples[0]?.diagram.captionKind;

@@ -4,12 +4,12 @@ import { connectNodes } from './curves';
 import { positionForest, type ForestPositions } from './forestPositions';
 import { centerRectangle } from './geometry';
 import { createNodeScene } from './nodeScene';
-import { createLabel, measureText, type LayoutFactory } from './scene';
+import { measureText, type LayoutFactory } from './scene';
 
 const MIN_NODE_SIZE = 18;
 const MAX_NODE_SIZE = 32;
 const MIN_LEVEL_GAP = 6;
-const LABELED_LEVEL_GAP = 14;
+const ARROW_LEVEL_GAP = 14;
 const MAX_LEVEL_PITCH = 58;
 const MAX_SPREAD = 3;
 /** Room at each side for the pointers of the outermost nodes. */
@@ -59,8 +59,7 @@ export const createTreeLayout: LayoutFactory<NodeDiagram> = (samples, width) => 
     getMaximum(forests, forest => forest.levelCount)
   );
   const maxForestWidth = getMaximum(forests, forest => forest.width);
-  const hasEdgeLabels = diagrams.some(({ edges }) => edges.some(edge => edge.label));
-  const levelGap = hasEdgeLabels || largest?.isDirected ? LABELED_LEVEL_GAP : MIN_LEVEL_GAP;
+  const levelGap = largest?.isDirected ? ARROW_LEVEL_GAP : MIN_LEVEL_GAP;
   const margin = allNodes.some(node => node.pointerNames.length > 0) ? POINTER_MARGIN : 0;
   const hasSwaps = allNodes.some(node => node.key !== node.id);
 
@@ -77,7 +76,7 @@ export const createTreeLayout: LayoutFactory<NodeDiagram> = (samples, width) => 
         Math.min(1, width / forestWidth),
         MAX_SPREAD
       );
-      const roomySize = ((height + levelGap) / levelCount - levelGap) * 0.85;
+      const roomySize = ((height + levelGap) / levelCount - levelGap) * 0.9;
       const nodeSize = Math.min(
         clamp(roomySize, MIN_NODE_SIZE, MAX_NODE_SIZE),
         MIN_NODE_SIZE * Math.max(1, spread)
@@ -108,8 +107,8 @@ export const createTreeLayout: LayoutFactory<NodeDiagram> = (samples, width) => 
           curve: diagram.isDirected ? connectNodes(child, parent) : connectNodes(parent, child),
         };
       });
-      const scene = createNodeScene(nodes, edges, { width, height }, diagram.isDirected);
-      if (nodes.length === 0) scene.labels.push(createLabel('empty', 'caption', { x: 0, y: 0 }));
+      const scene = createNodeScene(nodes, edges, { width, height }, diagram);
+
       return { ...scene, boxes: scene.boxes.map(box => ({ ...box, isAnimated: hasSwaps })) };
     },
   };

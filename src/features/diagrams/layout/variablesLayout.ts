@@ -13,11 +13,23 @@ import {
 } from './scene';
 
 const MIN_BOX_WIDTH = 48;
-const MIN_BOX_HEIGHT = 24;
-const MAX_BOX_HEIGHT = 42;
 const COLUMN_GAP = 14;
 const ROW_GAP = 7;
 const PREVIOUS_VALUE_GAP = 7;
+
+interface Density {
+  boxHeight: number;
+  maxHistoryWidth: number;
+}
+
+const ROOMY: Density = { boxHeight: 42, maxHistoryWidth: Infinity };
+const TIGHT: Density = { boxHeight: 22, maxHistoryWidth: 0 };
+const DENSITIES = [
+  ROOMY,
+  { boxHeight: 30, maxHistoryWidth: 105 },
+  { boxHeight: 24, maxHistoryWidth: 52 },
+  TIGHT,
+];
 
 function measurePreviousValues({ previousLabels }: VariableCell): number {
   return (
@@ -57,17 +69,20 @@ export const createVariablesLayout: LayoutFactory<VariablesDiagram> = (samples, 
   });
   for (const variable of allVariables) extents.set(variable.key, getExtent(variable));
 
-  const measureTile = (variable: VariableCell) => {
+  const measureTile = (variable: VariableCell, maxHistoryWidth: number) => {
     const { labelLength, previousWidth } = getExtent(variable);
     const boxWidth = clamp(measureText(labelLength, VALUE_FONT_SIZE) + 18, MIN_BOX_WIDTH, width);
     const tileWidth = Math.min(
       width,
-      Math.max(boxWidth + previousWidth, measureText(variable.name.length))
+      Math.max(
+        boxWidth + Math.min(previousWidth, maxHistoryWidth),
+        measureText(variable.name.length)
+      )
     );
     return { variable, boxWidth, tileWidth };
   };
 
-  const drawScopes = ({ scopes }: VariablesDiagram, boxHeight: number) => {
+  const drawScopes = ({ scopes }: VariablesDiagram, { boxHeight, maxHistoryWidth }: Density) => {
     const scene: Scene = { boxes: [], labels: [], edges: [] };
     const rowPitch = CAPTION_HEIGHT + 1 + boxHeight + ROW_GAP;
     let top = 2;
@@ -76,7 +91,7 @@ export const createVariablesLayout: LayoutFactory<VariablesDiagram> = (samples, 
         scene.labels.push(createLabel(fitText(heading, width), 'pointer', { x: 0, y: top }));
         top += CAPTION_HEIGHT + 2;
       }
-      const tiles = variables.map(measureTile);
+      const tiles = variables.map(variable => measureTile(variable, maxHistoryWidth));
       const positions = wrapItems(
         tiles.map(tile => tile.tileWidth),
         COLUMN_GAP,
@@ -108,17 +123,16 @@ export const createVariablesLayout: LayoutFactory<VariablesDiagram> = (samples, 
     return { scene, height: Math.max(top - ROW_GAP, 2 * CAPTION_HEIGHT) };
   };
 
-  const measureHeight = (boxHeight: number) =>
-    getMaximum(samples, ({ diagram }) => drawScopes(diagram, boxHeight).height);
-  const [minHeight, maxHeight] = [measureHeight(MIN_BOX_HEIGHT), measureHeight(MAX_BOX_HEIGHT)];
+  const measureHeight = (density: Density) =>
+    getMaximum(samples, ({ diagram }) => drawScopes(diagram, density).height);
+  const heights = DENSITIES.map(measureHeight);
   return {
     minWidth: Infinity,
-    minHeight,
-    maxHeight,
+    minHeight: Math.min(...heights),
+    maxHeight: Math.max(...heights),
     createScene: (diagram, height) => {
-      const fraction = (height - minHeight) / (maxHeight - minHeight || 1);
-      return drawScopes(diagram, MIN_BOX_HEIGHT + fraction * (MAX_BOX_HEIGHT - MIN_BOX_HEIGHT))
-        .scene;
+      const density = DENSITIES[heights.findIndex(requiredHeight => requiredHeight <= height)];
+      return drawScopes(diagram, density ?? TIGHT).scene;
     },
   };
 };

@@ -13,7 +13,7 @@ export function buildBits(scopeName: string, context: StepContext): GridDiagram 
     const isWritten = context.variableWrites.some(
       write => write.name === name && write.frameId === scope?.frameId
     );
-    const setBitMark = isWritten ? 'written' : 'referenced';
+    const setBitMark = isWritten ? 'written' : 'filled';
     const cells = Array.from(
       value.toString(2).padStart(BIT_COUNT, '0'),
       (label, index) =>

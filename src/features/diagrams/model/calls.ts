@@ -10,12 +10,14 @@ import {
 
 import type { StepContext } from '../analysis/stepContext';
 import { removeDuplicates } from '../collections';
-import { listEntries } from './elements';
+
 import { formatLabel, joinTitle, truncateText } from './labels';
 import type { Mark, NodeDiagram, RowsDiagram } from './types';
 
 const MAX_FRAME_ROW_COUNT = 12;
 const MAX_CALL_LABEL_LENGTH = 30;
+/** A longer list that is only reordered makes too wide a label. */
+const MAX_SHORT_LIST_LENGTH = 3;
 
 export interface CallTreeEntry {
   call: Call;
@@ -26,6 +28,7 @@ export interface CallTreeEntry {
 
 export interface CallTree {
   title: string;
+  parameterNames: string[];
   entries: CallTreeEntry[];
 }
 
@@ -35,7 +38,7 @@ function formatArgument(value: Value): string {
   return truncateText(labels.join(' '), MAX_CALL_LABEL_LENGTH);
 }
 
-/** The parameters that tell calls apart: one whose length varies, or else the scalars that vary. */
+/** The parameters that tell calls apart: a list or string that varies, or else the scalars that do. */
 function selectParameters(argumentLists: NamedValue[][]): string[] {
   const listVarying = (measure: (value: Value) => unknown) =>
     (argumentLists[0] ?? [])
@@ -44,7 +47,10 @@ function selectParameters(argumentLists: NamedValue[][]): string[] {
         return removeDuplicates(measures).length > 1;
       })
       .map(argument => argument.name);
-  const [collectionName] = listVarying(value => listEntries(value).length);
+  const [collectionName] = listVarying(value => {
+    if (!hasKind(value, 'list')) return typeof value === 'string' && value.length;
+    return value.items.length <= MAX_SHORT_LIST_LENGTH ? formatArgument(value) : value.items.length;
+  });
   return collectionName ? [collectionName] : listVarying(value => isObjectValue(value) || value);
 }
 
@@ -67,7 +73,11 @@ export function createCallTree(calls: readonly Call[]): CallTree {
       returnedLabel: hasKind(returnValue, 'list') ? result : `${label}${result && '→'}${result}`,
     };
   });
-  return { title: `Calls of ${calls[0]?.name}(${names.join(', ')})`, entries };
+  return {
+    title: `${calls[0]?.name}(${names.join(', ')}) calls`,
+    parameterNames: names,
+    entries,
+  };
 }
 
 /** The calls that have begun; one that has returned shows its result. */

@@ -6,6 +6,7 @@ const MARK_PHRASES: Record<Mark, string> = {
   written: 'changed',
   current: 'current',
   referenced: 'in use',
+  filled: '',
   completed: 'done',
   excluded: 'out of range',
 };

@@ -1,9 +1,9 @@
-import { formatValue, isObjectValue, type MapEntry, type Value } from '@/lib/pseudocode';
+import { hasKind, isObjectValue, type MapEntry, type Value } from '@/lib/pseudocode';
 
 import type { Axis } from '../analysis/indexVariables';
 import { getContainerId, type ElementReference, type Pointer } from '../analysis/pointers';
 import type { StepContext } from '../analysis/stepContext';
-import { clamp, removeDuplicates } from '../collections';
+import { removeDuplicates } from '../collections';
 import type { Mark } from './types';
 
 /** The elements of any container, keyed as in `ElementReference`. */
@@ -24,8 +24,12 @@ export function listEntries(container: Value | undefined): readonly MapEntry[] {
 }
 
 export function isSameKey(first: Value, second: Value): boolean {
-  if (!isObjectValue(first) || !isObjectValue(second)) return first === second;
-  return formatValue(first) === formatValue(second);
+  if (!hasKind(first, 'tuple') || !hasKind(second, 'tuple')) return first === second;
+  return (
+    first.id === second.id ||
+    (first.items.length === second.items.length &&
+      first.items.every((item, index) => isSameKey(item, second.items[index] ?? null)))
+  );
 }
 
 export function getAccessMark(context: StepContext, container: Value, key: Value): Mark | null {
@@ -64,9 +68,12 @@ export function selectPage(
   const focusIndex = focusKeys
     .map(key => entries.findIndex(entry => isSameKey(entry.key, key)))
     .find(index => index >= 0);
-  const start = Math.floor((focusIndex ?? 0) / pageSize) * pageSize;
-  const end = clamp(start + pageSize, 0, entries.length);
-  return { entries: entries.slice(start, end), note: `${end - start} of ${entries.length}` };
+  const pageIndex = Math.floor((focusIndex ?? 0) / pageSize);
+  const start = Math.min(pageIndex * pageSize, entries.length - pageSize);
+  return {
+    entries: entries.slice(start, start + pageSize),
+    note: `${pageSize} of ${entries.length}`,
+  };
 }
 
 /** The keys of `container` that the step wrote, read or points at, in that order. */

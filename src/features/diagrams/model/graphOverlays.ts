@@ -19,7 +19,8 @@ export interface GraphOverlays {
   currentNodes: Value[];
   visited: Binding | undefined;
   distances: Binding | undefined;
-  /** The edges of a predecessor map or of a spanning tree. */
+  /** A predecessor map or a spanning tree, and its edges. */
+  selection: Binding | undefined;
   selectedEdges: { source: Value; target: Value }[];
 }
 
@@ -68,6 +69,7 @@ export function findGraphOverlays(value: Value, graph: Graph, context: StepConte
     currentNodes: workingVariables.slice(0, 2).map(variable => variable.value),
     visited: nodeSets.find(({ name }) => VISITED_NAME.test(name)),
     distances: numericMaps.find(({ name }) => DISTANCE_NAME.test(name)),
+    selection: edgeList ?? predecessors,
     selectedEdges:
       (edgeList && parseGraph(edgeList.value)?.edges) ??
       listEntries(predecessors?.value).map(entry => ({ source: entry.value, target: entry.key })),

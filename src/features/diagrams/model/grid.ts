@@ -1,5 +1,6 @@
 import { hasKind, type MapEntry, type Value } from '@/lib/pseudocode';
 
+import type { AssignmentLookup } from '../analysis/assignments';
 import type { Axis } from '../analysis/indexVariables';
 import { findValue } from '../analysis/scopeStates';
 import type { StepContext } from '../analysis/stepContext';
@@ -17,10 +18,12 @@ import {
 import { formatLabel, joinTitle } from './labels';
 import type { Cell, GridDiagram } from './types';
 
-export const MAX_GRID_SIDE = 12;
+const MAX_GRID_SIDE = 12;
+/** What a backtracking program assigns to clear a square. */
+const BLANK_VALUES: readonly Value[] = ['.', ' ', '', null, false];
 
 /** A string or list of strings that shares the grid's index variable on `axis`. */
-export function findAxisSource(grid: Value, context: StepContext, axis: Axis): Value | undefined {
+function findAxisSource(grid: Value, context: StepContext, axis: Axis): Value | undefined {
   const scope = context.scopes.find(({ analysis, bindings }) =>
     bindings.some(({ name, value }) => value === grid && analysis.traversedPaths.has(name))
   );
@@ -52,7 +55,8 @@ function listColumns(rows: readonly MapEntry[]): readonly MapEntry[] {
 /** A list or map of lists, tuples, strings, maps or records. Rows may differ in length. */
 export function buildGrid(
   { title, value: grid }: ResolvedGroup,
-  context: StepContext
+  context: StepContext,
+  isAssigned: AssignmentLookup
 ): GridDiagram {
   const rowPointers = listPointersInto(context, grid, 0);
   const rowPage = selectPage(listEntries(grid), listFocusKeys(context, grid), MAX_GRID_SIDE);
@@ -71,6 +75,7 @@ export function buildGrid(
   const formatRowHeader = createHeaderFormatter(findAxisSource(grid, context, 0), offset);
   const formatColumnHeader = createHeaderFormatter(columnSource, offset);
 
+  const hasSinglePosition = rowPointers.length === 1 && columnPointers.length === 1;
   const columnHeaders = columnPage.entries.map(({ key }) => ({
     label: formatColumnHeader(key),
     pointerNames: listPointerNames(columnPointers, key),
@@ -82,9 +87,13 @@ export function buildGrid(
     const cells = columnPage.entries.map(({ key }, columnIndex): Cell | null => {
       const entry = entries.find(candidate => isSameKey(candidate.key, key));
       if (!entry) return null;
-      const isInColumn =
-        columnPointers.length === 0 || listPointerNames(columnPointers, key).length > 0;
-      const restingMark = pointerNames.length > 0 && isInColumn ? 'referenced' : 'none';
+      const isInColumn = hasSinglePosition && listPointerNames(columnPointers, key).length > 0;
+      const isPointedAt = pointerNames.length > 0 && (isInColumn || hasKind(row.value, 'record'));
+      const storedMark =
+        isAssigned(row.value, key, context.stepIndex) && !BLANK_VALUES.includes(entry.value)
+          ? 'filled'
+          : 'none';
+      const restingMark = isPointedAt ? 'referenced' : storedMark;
       return {
         key: String(columnIndex),
         label: formatLabel(entry.value),

@@ -9,11 +9,13 @@ import type { NodeDiagram } from './types';
 
 export const MAX_NODE_COUNT = 31;
 
-/** The `size` parameter of the running definition, which in heap sort is less than the length. */
-function findHeapSize({ scopes: [scope] }: StepContext): number {
+/** In heap sort, the heap is the part of the list before a `size` parameter or up to `end`. */
+function findHeapSize({ scopes: [scope], pointers }: StepContext): number {
   const name = scope?.analysis.parameters.find(parameter => /^(heap_)?size$/.test(parameter));
   const size = name && findValue(scope, name);
-  return typeof size === 'bigint' ? Number(size) : Infinity;
+  if (typeof size === 'bigint') return Number(size);
+  const end = pointers.find(pointer => pointer.name === 'end')?.key;
+  return typeof end === 'bigint' ? Number(end) + 1 : Infinity;
 }
 
 /** A list in level order as a binary tree; `rootIndex` is 0 or 1. */

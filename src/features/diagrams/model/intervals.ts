@@ -1,5 +1,6 @@
 import { hasKind, type Value } from '@/lib/pseudocode';
 
+import { findValue } from '../analysis/scopeStates';
 import type { StepContext } from '../analysis/stepContext';
 import type { ResolvedGroup } from '../analysis/variableGroups';
 import { listEntries } from './elements';
@@ -17,10 +18,28 @@ export function parseInterval(value: Value): { start: number; end: number } | nu
   return { start: Math.min(...endpoints), end: Math.max(...endpoints) };
 }
 
+/** The interval from `low` to `high`, which a program builds before it adds it to its result. */
+function listOpenIntervals({ scopes }: StepContext): IntervalsDiagram['intervals'] {
+  const start = getMagnitude(findValue(scopes[0], 'low')) ?? NaN;
+  const end = getMagnitude(findValue(scopes[0], 'high')) ?? NaN;
+  if (!Number.isFinite(end - start)) return [];
+  return [
+    {
+      start,
+      end,
+      key: 'open',
+      label: `${start}–${end}`,
+      mark: 'referenced',
+      pointerNames: ['low', 'high'],
+    },
+  ];
+}
+
 export function buildIntervals(
   group: ResolvedGroup,
   context: StepContext,
-  domain: IntervalsDiagram['domain']
+  domain: IntervalsDiagram['domain'],
+  showsOpenInterval: boolean
 ): IntervalsDiagram {
   const entries = listEntries(group.value);
   const intervals = buildSequence(group, context, []).cells.flatMap((cell, index) => {
@@ -35,5 +54,10 @@ export function buildIntervals(
       pointerNames: [],
     };
   });
-  return { kind: 'intervals', title: group.title, intervals, domain };
+  return {
+    kind: 'intervals',
+    title: group.title,
+    intervals: [...intervals, ...(showsOpenInterval ? listOpenIntervals(context) : [])],
+    domain,
+  };
 }

@@ -3,10 +3,17 @@ import { truncateText } from '@/lib/pseudocode/values/formatValue';
 
 import { isLinkedRecord, listDataFields } from '../analysis/linkFields';
 
-const MAX_LABEL_LENGTH = 16;
+const MAX_LABEL_LENGTH = 20;
 const MAX_REAL_DIGITS = 6;
 
 export { truncateText };
+
+/** Shortens `['A', 'B']` to `[A, B]`. A string that is not a plain word keeps its quotes. */
+export function removeQuotes(text: string): string {
+  return text.replace(/"(?:[^"\\]|\\.)*"|'(?:[^'\\]|\\.)*'/g, literal =>
+    /^'(?!True'|False'|None'|inf')\p{L}+'$/u.test(literal) ? literal.slice(1, -1) : literal
+  );
+}
 
 /** A value as a cell shows it: text without quotes, `∞`, `T`, `F` and `∅`. */
 export function formatLabel(value: Value): string {
@@ -23,7 +30,9 @@ export function formatLabel(value: Value): string {
     const data = listDataFields(value).find(field => typeof field.value !== 'object');
     return `→${data ? formatLabel(data.value) : value.typeName}`;
   }
-  return formatValue(value, { maxLength: MAX_LABEL_LENGTH });
+  const text = formatValue(value, { maxLength: 2 * MAX_LABEL_LENGTH });
+  const isPair = hasKind(value, 'tuple') && value.items.length > 1;
+  return truncateText(removeQuotes(isPair ? text.replace(/^\(|\)$/g, '') : text), MAX_LABEL_LENGTH);
 }
 
 export function getMagnitude(value: Value | undefined): number | null {

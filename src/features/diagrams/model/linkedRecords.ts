@@ -18,11 +18,11 @@ import type { StepContext } from '../analysis/stepContext';
 import { getAccessMark, listEntries } from './elements';
 import { MAX_NODE_COUNT } from './implicitTrees';
 import { formatLabel, joinTitle } from './labels';
-import type { DiagramNode, Mark, NodeDiagram } from './types';
+import type { DiagramEdge, DiagramNode, Mark, NodeDiagram } from './types';
 
 export type LinkedKind = 'chain' | 'tree';
 
-export const MAX_CHAIN_LENGTH = 16;
+const MAX_CHAIN_LENGTH = 14;
 
 interface Link {
   target: RecordValue;
@@ -73,7 +73,12 @@ function listShownFields(record: RecordValue) {
   );
 }
 
-function buildNode(record: RecordValue, context: StepContext): DiagramNode {
+/** A node without data of its own, as in a trie, shows its key in its parent's `children`. */
+function buildNode(
+  record: RecordValue,
+  incomingKey: Value | undefined,
+  context: StepContext
+): DiagramNode {
   const bindings = listVisibleBindings(context.scopes).filter(({ value }) => value === record);
   const pointerNames = bindings.map(binding => binding.name);
   const dataFields = listDataFields(record);
@@ -88,11 +93,12 @@ function buildNode(record: RecordValue, context: StepContext): DiagramNode {
     dataFields.some(field => field.value === true) && 'completed',
     (pointerNames.length > 0 || isHeldByCall) && 'referenced',
   ];
+  const labelValue = labelField?.value ?? incomingKey;
   const flagLabel = dataFields.some(field => field.value === true) ? '✓' : '';
   return {
     id: String(record.id),
     key: String(record.id),
-    label: `${labelField ? formatLabel(labelField.value) : ''}${flagLabel}`,
+    label: `${labelValue === undefined ? '' : formatLabel(labelValue)}${flagLabel}`,
     mark: marks.find(Boolean) || 'none',
     pointerNames,
     badge: badgeField && {
@@ -128,13 +134,16 @@ export function buildLinkedRecords(context: StepContext, kind: LinkedKind): Node
     ? collectRecords(values.reverse(), kind, maxCount).slice(0, maxCount)
     : allRecords;
 
+  const mapLinks = records
+    .flatMap(record => listLinks(record, kind))
+    .filter(link => hasKind(link.container, 'map'));
   const edges = records.flatMap(record =>
     listLinks(record, kind)
       .filter(link => records.includes(link.target))
       .map(({ target, fieldName, container, key }) => ({
         sourceId: String(record.id),
         targetId: String(target.id),
-        label: hasKind(container, 'map') ? formatLabel(key) : '',
+        label: '',
         mark: getAccessMark(context, container, key) ?? 'none',
         side: getSide(fieldName),
       }))
@@ -143,7 +152,7 @@ export function buildLinkedRecords(context: StepContext, kind: LinkedKind): Node
     kind,
     title: joinTitle(createTitle(records), isPartial ? `only ${maxCount} shown` : ''),
     nodes: records.map(record => ({
-      ...buildNode(record, context),
+      ...buildNode(record, mapLinks.find(link => link.target === record)?.key, context),
       isTail: record.fields.some(({ name, value }) => name.startsWith('next') && value === null),
     })),
     edges,
@@ -151,7 +160,7 @@ export function buildLinkedRecords(context: StepContext, kind: LinkedKind): Node
   };
 }
 
-function getSide(fieldName: string): 'left' | 'right' | undefined {
-  if (fieldName === 'children') return undefined;
-  return /^(left|prev)/.test(fieldName) ? 'left' : 'right';
+function getSide(fieldName: string): DiagramEdge['side'] {
+  if (fieldName.startsWith('prev')) return 'previous';
+  return (['left', 'right', 'next'] as const).find(side => fieldName.startsWith(side));
 }

@@ -81,8 +81,11 @@ export function parseGraph(value: Value): Graph | null {
   return isDrawable ? { nodes, edges: graph.edges } : null;
 }
 
-/** True if every edge has a reverse edge with the same label. */
+/** True if every edge has a reverse edge with the same weight. A transition is never two-way. */
 export function isSymmetric({ edges }: Graph): boolean {
+  const isTransition = ({ container, key, target }: GraphEdge) =>
+    hasKind(container, 'map') && key !== target;
+  if (edges.some(isTransition)) return false;
   return edges.every(({ source, target, label }) =>
     edges.some(edge => edge.source === target && edge.target === source && edge.label === label)
   );

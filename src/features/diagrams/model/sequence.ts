@@ -15,7 +15,9 @@ import {
 import { formatLabel, getMagnitude, joinTitle } from './labels';
 import type { SequenceDiagram } from './types';
 
-export const MAX_CELL_COUNT = 60;
+/** A longer sequence shows only `PAGE_SIZE` cells. */
+const MAX_CELL_COUNT = 60;
+const PAGE_SIZE = 20;
 
 const RANGE_NAMES = [
   ['low', 'high'],
@@ -27,7 +29,9 @@ const RANGE_NAMES = [
 
 function findRange(pointers: readonly Pointer[]): { low: bigint; high: bigint } | null {
   for (const names of RANGE_NAMES) {
-    const [low, high] = names.map(name => pointers.find(pointer => pointer.name === name)?.key);
+    const [low, high] = names.map(
+      name => pointers.find(pointer => pointer.name === name && !pointer.isExclusive)?.key
+    );
     if (typeof low === 'bigint' && typeof high === 'bigint') return { low, high };
   }
   return null;
@@ -51,7 +55,9 @@ export function buildSequence(
   );
   const range = findRange(indexPointers);
   const focusKeys = listFocusKeys(context, container);
-  const { entries, note } = selectPage(listEntries(container), focusKeys, MAX_CELL_COUNT);
+  const allEntries = listEntries(container);
+  const pageSize = allEntries.length > MAX_CELL_COUNT ? PAGE_SIZE : MAX_CELL_COUNT;
+  const { entries, note } = selectPage(allEntries, focusKeys, pageSize);
   const getOriginalIndex = traceOriginalIndexes(
     swaps,
     getContainerId(container),
@@ -62,10 +68,11 @@ export function buildSequence(
   const cells = entries.map(({ key, value }, offset) => {
     const index = firstIndex + offset;
     const isExcluded = range !== null && (index < range.low || index > range.high);
+    const restingMark = value === true ? 'filled' : 'none';
     return {
       key: String(getOriginalIndex(index)),
       label: formatLabel(value),
-      mark: getAccessMark(context, container, key) ?? (isExcluded ? 'excluded' : 'none'),
+      mark: getAccessMark(context, container, key) ?? (isExcluded ? 'excluded' : restingMark),
       pointerNames: listPointerNames(pointers, key),
       caption: captionKind === 'none' ? '' : formatLabel(key),
       magnitude: getMagnitude(value),

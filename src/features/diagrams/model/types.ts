@@ -1,9 +1,10 @@
 /**
  * The state of one element: `read` or `written` by this step, the `current` node or call,
- * `referenced` by a variable, `completed` (visited, returned), or `excluded` from the active range.
+ * `referenced` by a variable, `filled` by an earlier step or TRUE, `completed` (visited, returned),
+ * or `excluded` from the active range.
  */
 export type Mark =
-  'none' | 'read' | 'written' | 'current' | 'referenced' | 'completed' | 'excluded';
+  'none' | 'read' | 'written' | 'current' | 'referenced' | 'filled' | 'completed' | 'excluded';
 
 export interface Cell {
   /** Follows an item through swaps. */
@@ -26,8 +27,8 @@ export interface SequenceDiagram {
   captionKind: 'index' | 'key' | 'none';
   /** True if the run swaps two of these cells at any step. */
   hasSwaps: boolean;
-  /** For a pattern drawn under a text: its start index in the text, and the text's length. */
-  alignment?: { offset: number; textLength: number };
+  /** For a text and the pattern under it: the first cell's column, and the columns that both span. */
+  alignment?: { offset: number; columnCount: number };
   pointerNamesBefore: string[];
   pointerNamesAfter: string[];
 }
@@ -58,8 +59,8 @@ export interface DiagramEdge {
   targetId: string;
   label: string;
   mark: Mark;
-  /** Which child, in a binary tree. In a chain, `previous` is left and `next` is right. */
-  side?: 'left' | 'right';
+  /** Which link of a binary tree or a chain this is. */
+  side?: 'left' | 'right' | 'previous' | 'next';
 }
 
 export interface NodeDiagram {

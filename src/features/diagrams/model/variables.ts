@@ -1,4 +1,10 @@
-import { formatValue, getProgramState, type Run, type Value } from '@/lib/pseudocode';
+import {
+  formatValue,
+  getProgramState,
+  isObjectValue,
+  type Run,
+  type Value,
+} from '@/lib/pseudocode';
 
 import type { StepContext } from '../analysis/stepContext';
 import type { VariableCell, VariablesDiagram } from './types';
@@ -57,9 +63,14 @@ export function buildVariables(
         );
         const isVisible = scope === scopes[0] || (frameId === null && !localNames.includes(name));
         const restingMark = isVisible && readNames.includes(name) ? 'read' : 'none';
+        const globalAlias =
+          isObjectValue(value) && scopes.at(-1)?.bindings.find(binding => binding.value === value);
         return {
           key: variableId,
-          name,
+          name:
+            globalAlias && globalAlias.variableId !== variableId
+              ? `${name} = ${globalAlias.name}`
+              : name,
           label: formatVariable(value),
           mark: writeIndexes.at(-1) === stepIndex ? 'written' : restingMark,
           pointerNames: [],

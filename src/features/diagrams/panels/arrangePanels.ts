@@ -6,7 +6,7 @@ export const TITLE_HEIGHT = 16;
 export const PANEL_ROW_GAP = 4;
 export const PANEL_COLUMN_GAP = 12;
 /** The first panel keeps this fraction of its height range before another panel is admitted. */
-const PRIMARY_HEIGHT_SHARE = 0.15;
+const PRIMARY_HEIGHT_SHARE = 0.1;
 
 export interface PanelFrame extends Size {
   panel: Panel;
@@ -25,14 +25,15 @@ interface PanelRow {
   maxHeight: number;
 }
 
-/** Two consecutive panels share a row if each fits half of it. */
-function packRows(panels: readonly Panel[], width: number): PanelRow[] {
+/** From `firstPairedIndex` on, two consecutive panels share a row if each fits half of it. */
+function packRows(panels: readonly Panel[], width: number, firstPairedIndex = 0): PanelRow[] {
   const halfWidth = Math.floor((width - PANEL_COLUMN_GAP) / 2);
   const isNarrow = (panel: Panel) => panel.fitToWidth(width).minWidth <= halfWidth;
   const rows: Panel[][] = [];
-  for (const panel of panels) {
+  for (const [index, panel] of panels.entries()) {
     const lastRow = rows.at(-1);
-    if (lastRow?.length === 1 && [...lastRow, panel].every(isNarrow)) lastRow.push(panel);
+    if (index > firstPairedIndex && lastRow?.length === 1 && [...lastRow, panel].every(isNarrow))
+      lastRow.push(panel);
     else rows.push([panel]);
   }
   return rows.map(row => {
@@ -67,7 +68,16 @@ function sizeRows(rows: readonly PanelRow[], fraction: number): PanelFrame[][] {
   });
 }
 
-/** `area` excludes the first row of chips; further rows get up to `extraChipHeight` if it is spare. */
+/** The packing with the fewest pairs that fits `area`, if any does. */
+function findPacking(panels: readonly Panel[], { width, height }: Size): PanelRow[] | undefined {
+  for (let index = panels.length - 1; index >= 0; index -= 1) {
+    const rows = packRows(panels, width, index);
+    if (measureRows(rows) + PRIMARY_HEIGHT_SHARE * getHeightRange(rows[0]) <= height) return rows;
+  }
+  return undefined;
+}
+
+/** `area` excludes the first row of chips; further rows get `extraChipHeight` if it is spare. */
 export function arrangePanels(
   panels: readonly Panel[],
   area: Size,
@@ -76,12 +86,10 @@ export function arrangePanels(
   const visiblePanels = panels.slice(0, 1);
   const overflowPanels: Panel[] = [];
   for (const panel of panels.slice(1)) {
-    const rows = packRows([...visiblePanels, panel], area.width);
-    const height = measureRows(rows) + PRIMARY_HEIGHT_SHARE * getHeightRange(rows[0]);
-    if (height <= area.height) visiblePanels.push(panel);
+    if (findPacking([...visiblePanels, panel], area)) visiblePanels.push(panel);
     else if (panel.overflow === 'below') overflowPanels.push(panel);
   }
-  const rows = packRows(visiblePanels, area.width);
+  const rows = findPacking(visiblePanels, area) ?? packRows(visiblePanels, area.width);
   const spareHeight = area.height - measureRows(rows);
   const panelHeight = spareHeight - (spareHeight >= extraChipHeight ? extraChipHeight : 0);
   return {

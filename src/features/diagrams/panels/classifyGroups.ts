@@ -10,8 +10,11 @@ import { MAX_INTERVAL_COUNT, parseInterval } from '../model/intervals';
 import { getMagnitude } from '../model/labels';
 import { parseGraph } from '../model/parseGraph';
 
+const MAX_PEG_COUNT = 5;
+const MAX_DISC_SIZE = 12;
+
 export type Shape =
-  'graph' | 'heap' | 'forest' | 'grid' | 'intervals' | 'numbers' | 'cells' | 'text';
+  'graph' | 'heap' | 'forest' | 'towers' | 'grid' | 'intervals' | 'numbers' | 'cells' | 'text';
 
 export interface ClassifiedGroup extends VariableGroup {
   shape: Shape;
@@ -27,6 +30,20 @@ function listChildren(value: Value): readonly Value[] {
 function isGraph({ names }: VariableGroup, value: Value): boolean {
   const isCandidate = hasKind(value, 'map') || names.some(name => /edge|graph/.test(name));
   return isCandidate && Boolean(parseGraph(value)?.edges.length);
+}
+
+/** True for three or more lists that hold distinct small sizes, each in decreasing order. */
+function isTowers(value: Value): boolean {
+  const pegs = listChildren(value);
+  if (pegs.length < 3 || pegs.length > MAX_PEG_COUNT) return false;
+  const sizes = pegs.map(peg => listChildren(peg).map(disc => getMagnitude(disc) ?? NaN));
+  return (
+    pegs.every(peg => hasKind(peg, 'list')) &&
+    removeDuplicates(sizes.flat()).length === sizes.flat().length &&
+    sizes.every(peg =>
+      peg.every((size, level) => size > 0 && size < (peg[level - 1] ?? MAX_DISC_SIZE + 1))
+    )
+  );
 }
 
 function mentionsIntervals({ analyses }: RunProfile): boolean {
@@ -56,6 +73,7 @@ function findShape(group: VariableGroup, value: Value, profile: RunProfile): Sha
     const isParentTable = group.names.some(name => /(^|\.)parents?$/.test(name));
     if (isParentTable && !children.some(isObjectValue)) return 'forest';
   }
+  if (hasKind(value, 'map') && group.values.every(isTowers)) return 'towers';
   const isRow = (child: Value) =>
     typeof child === 'string' || hasKind(child, 'tuple')
       ? group.hasColumnIndex

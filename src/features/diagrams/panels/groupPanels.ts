@@ -1,17 +1,21 @@
 import { hasKind } from '@/lib/pseudocode';
 
 import { listAlignments } from '../analysis/alignments';
+import { createAssignmentLookup } from '../analysis/assignments';
 import type { RunProfile } from '../analysis/runProfile';
 import type { StepContext } from '../analysis/stepContext';
 import { resolveGroup, type ResolvedGroup } from '../analysis/variableGroups';
+import { getMaximum } from '../collections';
 import { createGraphLayout } from '../layout/graphLayout';
 import { createGridLayout } from '../layout/gridLayout';
 import { createIntervalsLayout } from '../layout/intervalsLayout';
 import type { LayoutFactory } from '../layout/scene';
 import { createSequenceLayout } from '../layout/sequenceLayout';
+import { createTowersLayout } from '../layout/towersLayout';
 import { createTreeLayout } from '../layout/treeLayout';
 import { listEntries } from '../model/elements';
 import { buildGraph } from '../model/graph';
+import { findGraphOverlays } from '../model/graphOverlays';
 import { buildGrid } from '../model/grid';
 import { buildHeapTree, buildParentForest } from '../model/implicitTrees';
 import { buildIntervals, parseInterval } from '../model/intervals';
@@ -19,14 +23,14 @@ import { isSymmetric, parseGraph } from '../model/parseGraph';
 import { buildSequence } from '../model/sequence';
 import type { Diagram } from '../model/types';
 import type { ClassifiedGroup } from './classifyGroups';
-import { createPanel, type Panel } from './panel';
+import { createPanel, type Panel, type PanelOptions } from './panel';
 
 function createGroupPanel<Model extends Diagram>(
   { samples }: RunProfile,
   group: ClassifiedGroup,
   buildDiagram: (resolved: ResolvedGroup, context: StepContext) => Model | null,
   createLayout: LayoutFactory<Model>,
-  options: Pick<Panel, 'group' | 'overflow'> = { group, overflow: 'below' }
+  options: PanelOptions = { group, overflow: 'below' }
 ): Panel | null {
   const buildIfInScope = (context: StepContext) => {
     const resolved = resolveGroup(group, context);
@@ -41,11 +45,17 @@ export function createGraphPanel(profile: RunProfile, group: ClassifiedGroup): P
   const isDirected = hasKind(group.largestValue, 'map')
     ? graph !== null && !isSymmetric(graph)
     : profile.groups.some(({ names }) => names.some(name => /dist|in_degree/.test(name)));
+  const findOverlays = (context: StepContext) => {
+    const value = resolveGroup(group, context)?.value ?? null;
+    const currentGraph = parseGraph(value);
+    return currentGraph && findGraphOverlays(value, currentGraph, context);
+  };
   return createGroupPanel(
     profile,
     group,
     (resolved, context) => buildGraph(resolved, context, isDirected),
-    createGraphLayout
+    createGraphLayout,
+    { group, overflow: 'below', findOverlays }
   );
 }
 
@@ -59,7 +69,13 @@ export function createImplicitTreePanel(profile: RunProfile, group: ClassifiedGr
 }
 
 export function createGridPanel(profile: RunProfile, group: ClassifiedGroup): Panel | null {
-  return createGroupPanel(profile, group, buildGrid, createGridLayout);
+  const isAssigned = createAssignmentLookup(profile.run);
+  return createGroupPanel(
+    profile,
+    group,
+    (resolved, context) => buildGrid(resolved, context, isAssigned),
+    group.shape === 'towers' ? createTowersLayout : createGridLayout
+  );
 }
 
 /** The panels share one scale, so that their intervals line up. */
@@ -75,7 +91,7 @@ export function createIntervalPanels(profile: RunProfile, groups: readonly Class
     createGroupPanel(
       profile,
       group,
-      (resolved, context) => buildIntervals(resolved, context, domain),
+      (resolved, context) => buildIntervals(resolved, context, domain, group === groups.at(-1)),
       createIntervalsLayout
     )
   );
@@ -88,14 +104,20 @@ export function createSequencePanel(
 ): Panel | null {
   const alignments =
     typeof group.largestValue === 'string'
-      ? listAlignments(profile.run).filter(({ pattern }) => pattern === group.largestValue)
+      ? listAlignments(profile.run).filter(
+          ({ text, pattern }) => group.largestValue === text || group.largestValue === pattern
+        )
       : [];
   const slides = alignments.some(({ offset }) => offset > 0);
+  const columnCount = getMaximum(alignments, ({ text, pattern, offset }) =>
+    Math.max(text.length, offset + pattern.length)
+  );
   const buildDiagram = (resolved: ResolvedGroup, context: StepContext) => {
     const diagram = buildSequence(resolved, context, profile.swaps);
     if (!slides) return diagram;
     const latest = alignments.findLast(({ stepIndex }) => stepIndex <= context.stepIndex);
-    return { ...diagram, alignment: latest ?? alignments[0] };
+    const offset = latest?.pattern === resolved.value ? latest.offset : 0;
+    return { ...diagram, alignment: { offset, columnCount } };
   };
   return createGroupPanel(
     profile,

@@ -2,6 +2,7 @@ import type { StepContext } from '../analysis/stepContext';
 import type { VariableGroup } from '../analysis/variableGroups';
 import { createOutline, type Layout, type LayoutFactory, type Scene } from '../layout/scene';
 import { describeDiagram } from '../model/describeDiagram';
+import type { GraphOverlays } from '../model/graphOverlays';
 import { joinTitle } from '../model/labels';
 import type { Diagram } from '../model/types';
 
@@ -22,14 +23,17 @@ export interface Panel {
   group?: VariableGroup;
   /** What becomes of the panel if the visible area has no room for it. */
   overflow: 'below' | 'omit';
+  findOverlays?: (context: StepContext) => GraphOverlays | null;
   fitToWidth: (width: number) => SizedPanel;
 }
+
+export type PanelOptions = Omit<Panel, 'fitToWidth'>;
 
 export function createPanel<Model extends Diagram>(
   contexts: readonly StepContext[],
   buildDiagram: (context: StepContext) => Model | null,
   createLayout: LayoutFactory<Model>,
-  options: Pick<Panel, 'group' | 'overflow'> = { overflow: 'below' }
+  options: PanelOptions = { overflow: 'below' }
 ): Panel | null {
   const samples = contexts.flatMap(context => {
     const diagram = buildDiagram(context);
@@ -58,7 +62,7 @@ export function createPanel<Model extends Diagram>(
     const lastDiagram = buildDiagram(restingContext) ?? lastSample.diagram;
     const nextSample = samples.find(sample => sample.stepIndex > context.stepIndex);
     const [name = ''] = (nextSample ?? lastSample).diagram.title.split(' · ');
-    const title = joinTitle(name, nextSample ? 'not created yet' : 'last value');
+    const title = joinTitle(name, nextSample ? 'not set' : 'last value');
     const picture = drawDiagram({ ...lastDiagram, title }, lastSample.stepIndex);
     return nextSample
       ? { title, description: title, scene: createOutline(picture.scene) }

@@ -2,6 +2,7 @@ import type { RunProfile } from '../analysis/runProfile';
 import { findBest, removeDuplicates } from '../collections';
 import { createChainLayout } from '../layout/chainLayout';
 import { createGridLayout } from '../layout/gridLayout';
+import { createOutputLayout } from '../layout/outputLayout';
 import { createRowsLayout } from '../layout/rowsLayout';
 import { createTreeLayout } from '../layout/treeLayout';
 import { createVariablesLayout } from '../layout/variablesLayout';
@@ -10,6 +11,7 @@ import { buildCallStack, buildCallTree, createCallTree } from '../model/calls';
 import { buildFile } from '../model/file';
 import { MAX_NODE_COUNT } from '../model/implicitTrees';
 import { buildLinkedRecords } from '../model/linkedRecords';
+import { buildOutput } from '../model/output';
 import { buildVariables, createWriteHistory } from '../model/variables';
 import { createPanel, type Panel } from './panel';
 
@@ -46,7 +48,10 @@ function findRecursiveName({ analyses }: RunProfile): string | undefined {
 }
 
 /** Null unless the recursion branches and its whole tree fits `width`. */
-export function createCallTreePanel(profile: RunProfile, width: number): Panel | null {
+export function createCallTreePanel(
+  profile: RunProfile,
+  width: number
+): { panel: Panel; parameterNames: string[] } | null {
   const name = findRecursiveName(profile);
   const calls = profile.calls.filter(call => call.name === name);
   if (calls.length > MAX_NODE_COUNT) return null;
@@ -58,7 +63,9 @@ export function createCallTreePanel(profile: RunProfile, width: number): Panel |
     context => buildCallTree(tree, context),
     createTreeLayout
   );
-  return panel && panel.fitToWidth(width).minWidth * MIN_CALL_TREE_SCALE <= width ? panel : null;
+  return panel && panel.fitToWidth(width).minWidth * MIN_CALL_TREE_SCALE <= width
+    ? { panel, parameterNames: tree.parameterNames }
+    : null;
 }
 
 /** Null unless a definition calls itself. */
@@ -89,4 +96,8 @@ export function createVariablesPanel({ run, samples }: RunProfile): Panel | null
     context => buildVariables(run, history, context),
     createVariablesLayout
   );
+}
+
+export function createOutputPanel({ run, samples }: RunProfile): Panel | null {
+  return run.output ? createPanel(samples, buildOutput, createOutputLayout) : null;
 }

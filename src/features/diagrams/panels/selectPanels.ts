@@ -1,7 +1,9 @@
 import { hasKind } from '@/lib/pseudocode';
 
 import type { RunProfile } from '../analysis/runProfile';
+import { GLOBAL_SCOPE_NAME } from '../analysis/scopeSyntax';
 import { findBest, getMaximum } from '../collections';
+import { listEntries } from '../model/elements';
 import { classifyGroups, type ClassifiedGroup, type Shape } from './classifyGroups';
 import {
   createGraphPanel,
@@ -35,17 +37,36 @@ function removeNulls(panels: (Panel | null)[]): Panel[] {
   return panels.filter(panel => panel !== null);
 }
 
+function holdsTuples({ largestValue }: ClassifiedGroup): boolean {
+  return hasKind(listEntries(largestValue)[0]?.value, 'tuple');
+}
+
+function startsEmpty({ values }: ClassifiedGroup): boolean {
+  return listEntries(values[0]).length === 0;
+}
+
 /** Major sequences in order of creation, then minor ones. Only the first can be bars. */
 function createSequencePanels(profile: RunProfile, groups: ClassifiedGroup[], allowsBars: boolean) {
   const threshold = MAJOR_ACCESS_SHARE * getMaximum(groups, group => group.accessCount);
+  const getLength = (group: ClassifiedGroup) => listEntries(group.largestValue).length;
+  const suitsBars = (group: ClassifiedGroup) =>
+    group.shape === 'numbers' && 2 * getLength(group) >= getMaximum(groups, getLength);
+  const isMajor = (group: ClassifiedGroup) =>
+    group.accessCount >= threshold && (!holdsTuples(group) || startsEmpty(group));
   return [
-    ...groups.filter(group => group.accessCount >= threshold),
-    ...groups.filter(group => group.accessCount < threshold && group.accessCount > 0),
+    ...groups.filter(isMajor),
+    ...groups.filter(group => !isMajor(group) && group.accessCount > 0),
   ]
     .slice(0, MAX_SEQUENCE_COUNT)
     .map((group, index) =>
-      createSequencePanel(profile, group, allowsBars && index === 0 && group.shape === 'numbers')
+      createSequencePanel(profile, group, allowsBars && index === 0 && suitsBars(group))
     );
+}
+
+/** True for a top-level collection that is at most looped over, to feed the algorithm. */
+function isDriverData({ scopeNames, shape, hasRowIndex, largestValue }: ClassifiedGroup): boolean {
+  if (shape === 'heap' || hasRowIndex || typeof largestValue === 'string') return false;
+  return scopeNames.every(name => name === GLOBAL_SCOPE_NAME);
 }
 
 function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
@@ -53,9 +74,9 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
   const filterGroups = (...shapes: Shape[]) => groups.filter(group => shapes.includes(group.shape));
   const createTreePanels = (...shapes: Shape[]) =>
     filterGroups(...shapes).map(group => createImplicitTreePanel(profile, group));
-  const gridPanels = filterGroups('grid').map(group => createGridPanel(profile, group));
+  const gridPanels = filterGroups('grid', 'towers').map(group => createGridPanel(profile, group));
 
-  // Beside a graph or linked records, flat collections are bookkeeping and become chips.
+  // Beside a graph, linked records or files, flat collections become chips.
   const graph = findBest(filterGroups('graph'), group =>
     Number(hasKind(group.largestValue, 'map'))
   );
@@ -65,22 +86,36 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
   ]);
   if (nodePanels.length > 0) return [...nodePanels, ...gridPanels, ...createTreePanels('forest')];
 
+  const filePanels = removeNulls(createFilePanels(profile));
+  if (filePanels.length > 0) return [...filePanels, ...gridPanels];
+
   const structurePanels = removeNulls([
-    ...createFilePanels(profile),
     ...createTreePanels('heap', 'forest'),
     ...gridPanels,
     ...createIntervalPanels(profile, filterGroups('intervals')),
   ]);
   const sequences = filterGroups('heap', 'forest').concat(filterGroups('numbers', 'cells'));
   if (structurePanels.length > 0) {
-    return [...structurePanels, ...createSequencePanels(profile, sequences, false)];
+    const workingSequences = sequences.filter(
+      group => !isDriverData(group) && (!holdsTuples(group) || group.hasRowIndex)
+    );
+    return [...structurePanels, ...createSequencePanels(profile, workingSequences, false)];
   }
 
   // Recursion that swaps in place is best seen in its list; any other in its tree of calls.
   const callTree = createCallTreePanel(profile, width);
-  return callTree && profile.swaps.length === 0
-    ? [callTree, ...createSequencePanels(profile, sequences, false)]
-    : [...createSequencePanels(profile, sequences, true), callTree];
+  if (callTree && profile.swaps.length === 0) {
+    const others = sequences.filter(
+      ({ names }) => !names.some(name => callTree.parameterNames.includes(name))
+    );
+    // As in the tree, a result goes above the parts that it is built from.
+    others.sort((first, second) => Number(startsEmpty(second)) - Number(startsEmpty(first)));
+    return [callTree.panel, ...createSequencePanels(profile, others, false)];
+  }
+  const isAnyInUse = sequences.some(group => group.isTraversed || group.accessCount > 1);
+  return isAnyInUse
+    ? [...createSequencePanels(profile, sequences, true), callTree?.panel ?? null]
+    : [];
 }
 
 export function selectPanels(profile: RunProfile, width: number): PanelSelection {
