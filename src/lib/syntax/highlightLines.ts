@@ -24,16 +24,18 @@ export function highlightLines(source: string, language: CodeLanguage): Token[][
 
   let line: Token[] = [];
   const lines = [line];
-  const appendText = (kind: TokenKind, text: string, startsLine: boolean) => {
-    if (startsLine) {
-      line = [];
-      lines.push(line);
+  for (const token of TOKENIZERS[language](displaySource)) {
+    if (token.text !== '' && !token.text.includes('\n')) {
+      line.push(token);
+      continue;
     }
-    if (text !== '') line.push({ kind, text });
-  };
-
-  for (const { kind, text } of TOKENIZERS[language](displaySource)) {
-    text.split('\n').forEach((part, partIndex) => appendText(kind, part, partIndex > 0));
+    token.text.split('\n').forEach((text, partIndex) => {
+      if (partIndex > 0) {
+        line = [];
+        lines.push(line);
+      }
+      if (text !== '') line.push({ kind: token.kind, text });
+    });
   }
   return lines;
 }

@@ -22,6 +22,8 @@ interface TokenRule {
   pattern: RegExp;
 }
 
+const DELIMITERS = new Set('()[]{},');
+
 // The first match wins. An unclosed string ends with its line.
 const TOKEN_RULES: readonly TokenRule[] = [
   { kind: 'whitespace', pattern: /\s+/y },
@@ -29,7 +31,7 @@ const TOKEN_RULES: readonly TokenRule[] = [
   { kind: 'number', pattern: /(?:\d+(?:\.\d+)?|\.\d+)(?:[eE][+-]?\d+)?/y },
   { kind: 'comment', pattern: /\/\/[^\r\n]*/y },
   { kind: 'operator', pattern: /<[-=>]|[:>!=]=|[-−+*/^%=≠<≤>≥←]/y },
-  { kind: 'punctuation', pattern: /[()[\]{},.:]|[\uD800-\uDBFF][\uDC00-\uDFFF]/y },
+  { kind: 'punctuation', pattern: /[.:]|[\uD800-\uDBFF][\uDC00-\uDFFF]/y },
   // The apostrophe of prose such as "the node's parent" opens no string.
   { kind: 'punctuation', pattern: /\b['’](?=[st]\s)/y },
   { kind: 'string', pattern: /"(?:[^"\\\r\n]+|\\.?)*"?/y },
@@ -40,13 +42,24 @@ const TOKEN_RULES: readonly TokenRule[] = [
 
 const ARGUMENT_LIST_START = /[ \t]*\(/y;
 
+function isVisibleAscii(character: string): boolean {
+  return character > ' ' && character <= '~';
+}
+
 /** The token that starts at `offset`. Every word is an `identifier` here. */
 export function readToken(source: string, offset: number): Token {
+  const character = source.charAt(offset);
+  // Over half of all tokens are one space or one delimiter, and Hermes is slow to start a pattern.
+  if (character === ' ' && isVisibleAscii(source.charAt(offset + 1))) {
+    return { kind: 'whitespace', text: character };
+  }
+  if (DELIMITERS.has(character)) return { kind: 'punctuation', text: character };
+
   for (const { kind, pattern } of TOKEN_RULES) {
     pattern.lastIndex = offset;
     if (pattern.test(source)) return { kind, text: source.slice(offset, pattern.lastIndex) };
   }
-  return { kind: 'punctuation', text: source.charAt(offset) };
+  return { kind: 'punctuation', text: character };
 }
 
 function classifyWord(word: string, previousText: string, isCalled: boolean): TokenKind {
