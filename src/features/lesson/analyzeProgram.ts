@@ -29,10 +29,11 @@ export function analyzeProgram(
   const run = runProgram(algorithm);
   if (run.steps.length === 0) return null;
 
-  const links = alignLines(algorithm, python);
+  const links = alignLines(algorithm, python, run.program);
   const outputPreview = createOutputPreview(run);
   // Only the pseudocode runs, so its result applies to Python only if Python prints the same way.
-  const appliesToPython = run.status !== 'failed' && hasLinksForAllOutput(algorithm, links);
+  const appliesToPython =
+    run.status !== 'failed' && hasLinksForAllOutput(algorithm, links, run.program);
   return {
     algorithm: {
       counterpartLineNumbers: new Map(

@@ -1,4 +1,7 @@
 import { ProgramError } from '../errors';
+import type { Program } from '../parser/ast';
+import { parseProgram } from '../parser/parseProgram';
+import { walkStatements } from '../parser/walk';
 import { listStatements, type Scope } from './outline';
 import { outlineAlgorithm } from './outlineAlgorithm';
 import { outlinePython } from './outlinePython';
@@ -13,11 +16,11 @@ export interface LineLink {
   pythonLineNumber: number;
 }
 
-function tryOutlineAlgorithm(source: string): Scope[] | undefined {
+function tryParseProgram(source: string): Program | null {
   try {
-    return outlineAlgorithm(source);
+    return parseProgram(source);
   } catch (error) {
-    if (error instanceof ProgramError) return undefined;
+    if (error instanceof ProgramError) return null;
     throw error;
   }
 }
@@ -25,11 +28,16 @@ function tryOutlineAlgorithm(source: string): Scope[] | undefined {
 /**
  * Links pseudocode lines to the Python lines that do the same, in pseudocode order. A pseudocode
  * line has at most one link; a Python line has several if it does the work of several statements.
- * A doubtful line has none, and pseudocode that does not parse has none at all.
+ * A doubtful line has none, and pseudocode that does not parse has none at all. A caller that
+ * has already parsed `algorithmSource` passes the result as `program`.
  */
-export function alignLines(algorithmSource: string, pythonSource: string): LineLink[] {
-  const algorithmScopes = tryOutlineAlgorithm(algorithmSource);
-  if (!algorithmScopes) return [];
+export function alignLines(
+  algorithmSource: string,
+  pythonSource: string,
+  program = tryParseProgram(algorithmSource)
+): LineLink[] {
+  if (!program) return [];
+  const algorithmScopes = outlineAlgorithm(algorithmSource, program);
   const pythonScopes = outlinePython(pythonSource);
   const isTooLong = (scopes: Scope[]) => listStatements(scopes).length > MAX_STATEMENT_COUNT;
   if (isTooLong(algorithmScopes) || isTooLong(pythonScopes)) return [];
@@ -51,11 +59,17 @@ export function alignLines(algorithmSource: string, pythonSource: string): LineL
 }
 
 /** True if `algorithmSource` parses and each of its OUTPUT statements has a link. */
-export function hasLinksForAllOutput(algorithmSource: string, links: readonly LineLink[]): boolean {
-  const scopes = tryOutlineAlgorithm(algorithmSource);
-  if (!scopes) return false;
+export function hasLinksForAllOutput(
+  algorithmSource: string,
+  links: readonly LineLink[],
+  program = tryParseProgram(algorithmSource)
+): boolean {
+  if (!program) return false;
+  const outputLineNumbers: number[] = [];
+  const statements = [...program.statements, ...program.definitions.flatMap(({ body }) => body)];
+  walkStatements(statements, ({ kind, lineNumber }) => {
+    if (kind === 'output') outputLineNumbers.push(lineNumber);
+  });
   const linkedLineNumbers = new Set(links.map(link => link.algorithmLineNumber));
-  return listStatements(scopes).every(
-    ({ kind, lineNumber }) => kind !== 'output' || linkedLineNumbers.has(lineNumber)
-  );
+  return outputLineNumbers.every(lineNumber => linkedLineNumbers.has(lineNumber));
 }

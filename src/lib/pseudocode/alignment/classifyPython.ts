@@ -38,7 +38,7 @@ const KINDS_BY_CALLEE = new Map<string, OutlineKind>([
 /** Pseudocode writes these as assignments: `items ← SORTED(items)`. */
 const IN_PLACE_METHODS = ['.sort', '.reverse', '.extend'];
 
-const ASSIGNMENT_OPERATOR = /^(?:[-+*/%&|^]|\*\*|\/\/|<<|>>)?=$/;
+const ASSIGNMENT_OPERATORS = '= += -= *= /= %= &= |= ^= **= //= <<= >>='.split(' ');
 
 /** Lists what a statement or block header does; empty if pseudocode has no such statement. */
 export function classifyStatement(tokens: Token[]): Classification[] {
@@ -54,7 +54,7 @@ export function classifyStatement(tokens: Token[]): Classification[] {
   if (keyword === 'with' || callees.includes('open')) return classifyOpenCalls(tokens);
   if (keyword) return [];
 
-  const targetLists = splitTokens(tokens, ASSIGNMENT_OPERATOR).slice(0, -1);
+  const targetLists = splitTokens(tokens, ASSIGNMENT_OPERATORS).slice(0, -1);
   const actions =
     targetLists.length > 0 ? classifyAssignments(targetLists, terms) : classifyCall(tokens, terms);
   if (!callees.includes('input')) return actions;
@@ -66,7 +66,7 @@ export function classifyStatement(tokens: Token[]): Classification[] {
 /** A `for` header also assigns its targets, which pseudocode may do in the loop's first lines. */
 export function classifyLoopTargets(tokens: Token[]): Classification[] {
   if (tokens[0]?.text !== 'for') return [];
-  return classifyAssignments(splitTokens(tokens, /^in$/).slice(0, 1), extractTerms(tokens));
+  return classifyAssignments(splitTokens(tokens, ['in']).slice(0, 1), extractTerms(tokens));
 }
 
 function listCallees(tokens: Token[]): string[] {
@@ -90,14 +90,14 @@ function classifyCall(tokens: Token[], terms: Terms): Classification[] {
 
 function classifyAssignments(targetLists: Token[][], terms: Terms): Classification[] {
   const targets = targetLists
-    .flatMap(targetList => splitTokens(targetList, /^,$/))
+    .flatMap(targetList => splitTokens(targetList, [',']))
     .flatMap(targetTokens => getTargetName(targetTokens) ?? []);
   return Array.from(new Set(targets), target => ({ kind: 'assignment', terms, target }));
 }
 
 function getTargetName(targetTokens: Token[]): string | undefined {
-  const [unannotatedTokens = []] = splitTokens(targetTokens, /^:$/);
-  const lastAttribute = splitTokens(unannotatedTokens, /^\.$/).pop() ?? [];
+  const [unannotatedTokens = []] = splitTokens(targetTokens, [':']);
+  const lastAttribute = splitTokens(unannotatedTokens, ['.']).pop() ?? [];
   return extractTerms(lastAttribute).variable[0];
 }
 

@@ -20,6 +20,7 @@ export function splitLogicalLines(tokens: Token[]): LogicalLine[] {
   let indentation = 0;
   let bracketDepth = 0;
   tokens.forEach((token, index) => {
+    if (currentLine && token.text === ' ') return;
     if (token.kind === 'whitespace') {
       const segments = token.text.split(LINE_BREAK);
       const isContinued = bracketDepth > 0 || tokens[index - 1]?.text === '\\';
@@ -39,14 +40,14 @@ export function splitLogicalLines(tokens: Token[]): LogicalLine[] {
   return lines;
 }
 
-/** Splits `tokens` at each match of `separator` outside brackets. */
-export function splitTokens(tokens: Token[], separator: RegExp): Token[][] {
+/** Splits `tokens` at each of `separators` outside brackets. */
+export function splitTokens(tokens: Token[], separators: readonly string[]): Token[][] {
   let currentGroup: Token[] = [];
   const groups = [currentGroup];
   let bracketDepth = 0;
   for (const token of tokens) {
     bracketDepth += getDepthChange(token);
-    if (bracketDepth === 0 && separator.test(token.text)) {
+    if (bracketDepth === 0 && separators.includes(token.text)) {
       currentGroup = [];
       groups.push(currentGroup);
     } else {

@@ -1,6 +1,5 @@
 import { tokenizePseudocode } from '../../syntax/tokenizePseudocode';
-import type { Clause, Expression, Located, Statement } from '../parser/ast';
-import { parseProgram } from '../parser/parseProgram';
+import type { Clause, Expression, Located, Program, Statement } from '../parser/ast';
 import { getStatementTargets } from '../parser/walk';
 import { splitLogicalLines } from './logicalLines';
 import type { OutlineKind, OutlineStatement, Scope } from './outline';
@@ -13,9 +12,9 @@ const FILE_STATEMENT_KINDS = {
   closeFile: 'close',
 } as const;
 
-/** Throws a ProgramError if `source` does not parse. */
-export function outlineAlgorithm(source: string): Scope[] {
-  const { definitions, records, statements } = parseProgram(source);
+/** `program` is the result of parsing `source`. */
+export function outlineAlgorithm(source: string, program: Program): Scope[] {
+  const { definitions, records, statements } = program;
   const outliner = new AlgorithmOutliner(source);
   return [
     { name: '', statements: outliner.outlineBlock(statements) },

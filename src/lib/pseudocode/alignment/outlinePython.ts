@@ -22,9 +22,9 @@ function isBlockHeader({ tokens: [firstToken] }: LogicalLine): boolean {
 
 /** Turns `if found: x = 1; break` into a header, without its colon, and two indented statements. */
 function splitStatements(line: LogicalLine): LogicalLine[] {
-  const headerTokens = isBlockHeader(line) ? splitTokens(line.tokens, /^:$/)[0] : undefined;
-  if (!headerTokens) return splitTokens(line.tokens, /^;$/).map(tokens => ({ ...line, tokens }));
-  const body = splitTokens(line.tokens.slice(headerTokens.length + 1), /^;$/);
+  const headerTokens = isBlockHeader(line) ? splitTokens(line.tokens, [':'])[0] : undefined;
+  if (!headerTokens) return splitTokens(line.tokens, [';']).map(tokens => ({ ...line, tokens }));
+  const body = splitTokens(line.tokens.slice(headerTokens.length + 1), [';']);
   return [
     { ...line, tokens: headerTokens },
     ...body.map(tokens => ({ ...line, indentation: line.indentation + 1, tokens })),

@@ -46,39 +46,41 @@ const QUALIFIERS = new Set(['self', 'math', 'heapq', 'collections', 'csv']);
 
 /** Makes `BubbleSort`, `bubble_sort` and `bubbleSort` equal. */
 export function normalizeName(name: string): string {
-  return name.replace(/_/g, '').toLowerCase();
+  return name.replaceAll('_', '').toLowerCase();
 }
 
 export function extractTerms(tokens: Token[]): Terms {
   const terms: Terms = { variable: [], text: [], function: [], constant: [], operator: [] };
-  for (const [kind, text] of tokens.flatMap(getTokenTerms)) terms[kind].push(text);
-  for (const kind of TERM_KINDS) terms[kind] = Array.from(new Set(terms[kind]));
+  addTokenTerms(terms, tokens);
   return terms;
 }
 
-type Term = [kind: TermKind, text: string];
-
-function getTokenTerms({ kind, text }: Token, index: number, tokens: Token[]): Term[] {
-  const constant = kind === 'number' ? normalizeName(text) : CONSTANTS.get(text);
-  if (constant) return [['constant', constant]];
-  if (kind === 'string') return getStringTerms(text);
-  if (text === '_' || (QUALIFIERS.has(text) && tokens[index + 1]?.text === '.')) return [];
-
-  const name = normalizeName(text);
-  if (kind === 'function' || text === 'del') return [['function', FUNCTIONS.get(name) ?? name]];
-  if (kind === 'identifier') return [['variable', name]];
-  const operator = OPERATORS.get(name);
-  return operator ? [['operator', operator]] : [];
+function addTerm(termList: string[], term: string | undefined): void {
+  if (term !== undefined && !termList.includes(term)) termList.push(term);
 }
 
-function getStringTerms(literal: string): Term[] {
+function addTokenTerms(terms: Terms, tokens: Token[]): void {
+  tokens.forEach(({ kind, text }, index) => {
+    if (kind === 'punctuation' || text === '_') return;
+    if (QUALIFIERS.has(text) && tokens[index + 1]?.text === '.') return;
+
+    const name = normalizeName(text);
+    const constant = kind === 'number' ? name : CONSTANTS.get(text);
+    const isFunction = kind === 'function' || text === 'del';
+    if (constant) addTerm(terms.constant, constant);
+    else if (kind === 'string') addStringTerms(terms, text);
+    else if (isFunction) addTerm(terms.function, FUNCTIONS.get(name) ?? name);
+    else if (kind === 'identifier') addTerm(terms.variable, name);
+    else addTerm(terms.operator, OPERATORS.get(name));
+  });
+}
+
+function addStringTerms(terms: Terms, literal: string): void {
   const content = literal.replace(/^\w*/, '').slice(1, -1).replace(/\\./g, ' ');
   // Splitting on a capture group puts the replacement fields at the odd indexes.
   const segments = /^r?f/i.test(literal) ? content.split(/\{([^{}]*)\}/) : [content];
-  return segments.flatMap((segment, index) => {
-    if (index % 2 === 0)
-      return (segment.match(/\w+|\S/g) ?? []).map((word): Term => ['text', word]);
-    const expression = segment.replace(/(?:![rsa]|:[^:\]]*)$/, '');
-    return tokenizePython(expression).flatMap(getTokenTerms);
+  segments.forEach((segment, index) => {
+    if (index % 2 === 0) segment.match(/\w+|\S/g)?.forEach(word => addTerm(terms.text, word));
+    else addTokenTerms(terms, tokenizePython(segment.replace(/(?:![rsa]|:[^:\]]*)$/, '')));
   });
 }
