@@ -59,6 +59,9 @@ export function createTableReader(database: Database, table: ContentTable): Tabl
   const version = buildVersionExpression(table);
   const rowVersions = buildRowVersionsSubquery(database, table);
   const { rowVersion } = rowVersions;
+  // Until content_clock is analysed, the planner assumes that it has over a thousand rows and
+  // JIT-compiles the join at every read. The limit corrects that estimate.
+  const clockRow = database.select().from(contentClock).limit(1).as(getTableName(contentClock));
   const versionQuery = database
     .select({ version })
     .from(contentClock)
@@ -74,8 +77,8 @@ export function createTableReader(database: Database, table: ContentTable): Tabl
       const isUnknown = sql`${rowVersion} <> ALL (${sql.param(knownRowVersions)}::text[])`;
       // One statement, so the clock and the rows come from one snapshot.
       const results = await database
-        .select({ version, clock: contentClock.updatedAt, rowVersion, row: table })
-        .from(contentClock)
+        .select({ version, clock: clockRow.updatedAt, rowVersion, row: table })
+        .from(clockRow)
         .leftJoin(rowVersions, sql`true`)
         .leftJoin(table, and(eq(table.id, rowVersions.id), isUnknown))
         .orderBy(rowVersions.updatedAt, rowVersions.id)
