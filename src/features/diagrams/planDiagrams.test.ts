@@ -29,6 +29,13 @@ test('linear recursion shows the call stack', () => {
   );
 });
 
+test('a popped frame keeps its return value', () => {
+  const source = 'FUNCTION F(n)\nRETURN n AND F(n - 1) + 5\nEND\nOUTPUT F(1)';
+  expect(describeMarkedStep(source)).toBe(
+    'Call stack · empty: F(n=1) (returned 5), F(n=0) (returned 0)'
+  );
+});
+
 test('branching recursion shows a tree of calls with their results', () => {
   const source = `FUNCTION Fibonacci(n)
       IF n < 2 THEN // here

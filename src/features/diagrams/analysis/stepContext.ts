@@ -58,3 +58,12 @@ export function createStepContext(
     variableWrites,
   };
 }
+
+/** The same values with nothing pointed at, read or written. */
+export function removeActivity(context: StepContext): StepContext {
+  const scopes = context.scopes.map(scope => ({
+    ...scope,
+    staleNames: scope.bindings.map(binding => binding.name),
+  }));
+  return { ...context, scopes, pointers: [], reads: [], writes: [], variableWrites: [] };
+}

@@ -31,8 +31,8 @@ export function DiagramPicture({ picture, scale }: Props) {
         {boxes.map(({ key, ...box }) => (
           <DiagramBox key={key} {...box} scale={scale} />
         ))}
-        {scene.labels.map((label, index) => (
-          <DiagramLabel key={index} {...label} scale={scale} />
+        {scene.labels.map(label => (
+          <DiagramLabel key={`${label.x}:${label.y}:${label.text}`} {...label} scale={scale} />
         ))}
       </View>
     </View>

@@ -59,7 +59,7 @@ export function listCurveObstacles(curve: Curve): Rectangle[] {
   const length = getDistance(curve.start, curve.control) + getDistance(curve.control, curve.end);
   const count = Math.ceil(length / OBSTACLE_SPACING) + 1;
   return createRange(count + 1).map(index =>
-    centerRectangle(getCurvePoint(curve, index / count), { width: 4, height: 4 })
+    centerRectangle(getCurvePoint(curve, index / count), { width: 6, height: 6 })
   );
 }
 

@@ -75,9 +75,10 @@ export function createNodeScene(
       x: clamp(frame.x, 0, width - frame.width),
       y: clamp(frame.y, 0, height - frame.height),
     }));
+    // Rounding lets the order of the candidates, not floating-point error, settle a tie.
     const frame = findBest(
       frames,
-      candidate => -getSum(avoided, other => getOverlapArea(candidate, other))
+      candidate => -Math.round(getSum(avoided, other => getOverlapArea(candidate, other)))
     );
     if (!frame) throw new RangeError('candidates must not be empty');
     obstacles.push(frame);

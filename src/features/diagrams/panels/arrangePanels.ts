@@ -85,8 +85,10 @@ export function arrangePanels(
 ): Arrangement {
   const visiblePanels = panels.slice(0, 1);
   const overflowPanels: Panel[] = [];
+  let isFull = false;
   for (const panel of panels.slice(1)) {
-    if (findPacking([...visiblePanels, panel], area)) visiblePanels.push(panel);
+    isFull ||= !findPacking([...visiblePanels, panel], area);
+    if (!isFull) visiblePanels.push(panel);
     else if (panel.overflow === 'below') overflowPanels.push(panel);
   }
   const rows = findPacking(visiblePanels, area) ?? packRows(visiblePanels, area.width);

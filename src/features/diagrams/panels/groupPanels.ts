@@ -50,10 +50,18 @@ export function createGraphPanel(profile: RunProfile, group: ClassifiedGroup): P
     const currentGraph = parseGraph(value);
     return currentGraph && findGraphOverlays(value, currentGraph, context);
   };
+  const hasResults = (context: StepContext) => {
+    const overlays = findOverlays(context);
+    return Boolean(overlays?.visited ?? overlays?.distances ?? overlays?.selection);
+  };
+  // Once the results go out of scope, the panel keeps its last diagram instead of a bare graph.
+  const lastResultStepIndex = profile.samples.findLast(hasResults)?.stepIndex ?? Infinity;
+  const isFinished = (context: StepContext) =>
+    context.stepIndex > lastResultStepIndex && !hasResults(context);
   return createGroupPanel(
     profile,
     group,
-    (resolved, context) => buildGraph(resolved, context, isDirected),
+    (resolved, context) => (isFinished(context) ? null : buildGraph(resolved, context, isDirected)),
     createGraphLayout,
     { group, overflow: 'below', findOverlays }
   );

@@ -1,4 +1,4 @@
-import type { StepContext } from '../analysis/stepContext';
+import { removeActivity, type StepContext } from '../analysis/stepContext';
 import type { VariableGroup } from '../analysis/variableGroups';
 import { createOutline, type Layout, type LayoutFactory, type Scene } from '../layout/scene';
 import { describeDiagram } from '../model/describeDiagram';
@@ -52,17 +52,12 @@ export function createPanel<Model extends Diagram>(
     if (diagram) return drawDiagram(diagram, context.stepIndex);
 
     // A variable keeps its position: as an outline until it is set, then with its last value.
-    const restingContext = {
-      ...lastSample.context,
-      pointers: [],
-      reads: [],
-      writes: [],
-      variableWrites: [],
-    };
-    const lastDiagram = buildDiagram(restingContext) ?? lastSample.diagram;
+    const lastDiagram = buildDiagram(removeActivity(lastSample.context)) ?? lastSample.diagram;
     const nextSample = samples.find(sample => sample.stepIndex > context.stepIndex);
-    const [name = ''] = (nextSample ?? lastSample).diagram.title.split(' · ');
-    const title = joinTitle(name, nextSample ? 'not set' : 'last value');
+    const [name = ''] = nextSample?.diagram.title.split(' · ') ?? [];
+    const title = nextSample
+      ? joinTitle(name, 'not set')
+      : joinTitle(lastDiagram.title, 'last value');
     const picture = drawDiagram({ ...lastDiagram, title }, lastSample.stepIndex);
     return nextSample
       ? { title, description: title, scene: createOutline(picture.scene) }

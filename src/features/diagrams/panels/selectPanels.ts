@@ -96,8 +96,11 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
   ]);
   const sequences = filterGroups('heap', 'forest').concat(filterGroups('numbers', 'cells'));
   if (structurePanels.length > 0) {
+    const isGridAxis = (group: ClassifiedGroup) =>
+      gridPanels.length > 0 && typeof group.largestValue === 'string' && group.hasRowIndex;
     const workingSequences = sequences.filter(
-      group => !isDriverData(group) && (!holdsTuples(group) || group.hasRowIndex)
+      group =>
+        !isDriverData(group) && !isGridAxis(group) && (!holdsTuples(group) || group.hasRowIndex)
     );
     return [...structurePanels, ...createSequencePanels(profile, workingSequences, false)];
   }

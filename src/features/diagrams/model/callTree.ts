@@ -1,20 +1,11 @@
-import {
-  formatValue,
-  hasKind,
-  isObjectValue,
-  summarizeValue,
-  type Call,
-  type NamedValue,
-  type Value,
-} from '@/lib/pseudocode';
+import { hasKind, isObjectValue, type Call, type NamedValue, type Value } from '@/lib/pseudocode';
 
 import type { StepContext } from '../analysis/stepContext';
 import { removeDuplicates } from '../collections';
 
-import { formatLabel, joinTitle, truncateText } from './labels';
-import type { Mark, NodeDiagram, RowsDiagram } from './types';
+import { formatLabel, truncateText } from './labels';
+import type { Mark, NodeDiagram } from './types';
 
-const MAX_FRAME_ROW_COUNT = 12;
 const MAX_CALL_LABEL_LENGTH = 30;
 /** A longer list that is only reordered makes too wide a label. */
 const MAX_SHORT_LIST_LENGTH = 3;
@@ -110,29 +101,4 @@ export function buildCallTree({ title, entries }: CallTree, context: StepContext
       };
     });
   return { kind: 'tree', title, nodes, edges, isDirected: false };
-}
-
-/** One row for each frame, outermost first, with its other variables or its return value. */
-export function buildCallStack(calls: readonly Call[], context: StepContext): RowsDiagram {
-  const { callStack } = context.state;
-  const frames = callStack.slice(-MAX_FRAME_ROW_COUNT);
-  const rows = frames.map((frame, index) => {
-    const call = calls[frame.id];
-    const returnValue = call?.endStepIndex === context.stepIndex ? call.returnValue : undefined;
-    const texts = frame.variables.map(({ name, value }) => `${name}=${summarizeValue(value)}`);
-    const parameterCount = frame.definition.parameters.length;
-    const isInnermost = index === frames.length - 1;
-    const localsText = texts.slice(parameterCount).join(' ') || (isInnermost ? '' : 'waiting');
-    const runningMark: Mark = isInnermost ? 'current' : 'none';
-    return {
-      key: String(index),
-      caption: String(callStack.length - frames.length + index + 1),
-      label: `${frame.name}(${texts.slice(0, parameterCount).join(', ')})`,
-      detail: returnValue === undefined ? localsText : `returns ${formatValue(returnValue)}`,
-      mark: returnValue === undefined ? runningMark : ('completed' as const),
-      pointerNames: [],
-    };
-  });
-  const title = joinTitle('Call stack', rows.length === 0 ? 'empty' : '');
-  return { kind: 'rows', title, rows, focusIndex: rows.length - 1 };
 }
