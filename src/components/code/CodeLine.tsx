@@ -13,6 +13,26 @@ const TOKEN_COLORS: Partial<Record<TokenKind, ColorRole>> = {
   operator: 'codeOperator',
 };
 
+interface Span {
+  colorRole: ColorRole | undefined;
+  text: string;
+}
+
+/** Each string and each Text is a native node, so neighbouring tokens of one colour are joined. */
+function mergeTokens(tokens: readonly Token[]): Span[] {
+  const spans: Span[] = [];
+  for (const { kind, text } of tokens) {
+    const colorRole = TOKEN_COLORS[kind];
+    const lastSpan = spans[spans.length - 1];
+    if (lastSpan && (kind === 'whitespace' || colorRole === lastSpan.colorRole)) {
+      lastSpan.text += text;
+    } else {
+      spans.push({ colorRole, text });
+    }
+  }
+  return spans;
+}
+
 interface Props extends TextProps {
   tokens: readonly Token[];
   fontSize: number;
@@ -25,11 +45,10 @@ export function CodeLine({ tokens, fontSize, style, ...textProps }: Props) {
     <Text style={[getCodeTextStyle(fontSize), { color: colors.codeText }, style]} {...textProps}>
       {/* An empty Text has no height. */}
       {tokens.length === 0 && ' '}
-      {tokens.map(({ kind, text }, tokenIndex) => {
-        const colorRole = TOKEN_COLORS[kind];
+      {mergeTokens(tokens).map(({ colorRole, text }, spanIndex) => {
         if (!colorRole) return text;
         return (
-          <Text key={tokenIndex} style={{ color: colors[colorRole] }}>
+          <Text key={spanIndex} style={{ color: colors[colorRole] }}>
             {text}
           </Text>
         );
