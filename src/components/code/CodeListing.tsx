@@ -1,7 +1,8 @@
-import { Fragment, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FadingScrollView } from '@/components/ui/FadingScrollView';
 import { SPACING } from '@/constants/layout';
+import { getCodeTextStyle } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import type { Token } from '@/lib/syntax/token';
 import { CodeLine } from './CodeLine';
@@ -28,11 +29,17 @@ export function CodeListing({
   const [annotationTop, setAnnotationTop] = useState(0);
   const [annotationHeight, setAnnotationHeight] = useState(0);
 
+  // The first paint waits only for as many lines as fill the window.
+  const windowHeight = useWindowDimensions().height;
+  const windowLineCount = Math.ceil(windowHeight / getCodeTextStyle(fontSize).lineHeight);
+  const renderedLineCount = useDeferredValue(lines.length, Math.min(lines.length, windowLineCount));
+  const renderedLines = lines.slice(0, renderedLineCount);
+
   // The annotation spans both columns, so each column leaves a gap and it is laid over them.
   return (
     <View style={styles.listing}>
       <View aria-hidden testID="line-numbers" style={styles.gutter}>
-        {lines.map((_, lineIndex) => {
+        {renderedLines.map((_, lineIndex) => {
           const isSelected = lineIndex + 1 === selectedLineNumber;
           return (
             <Fragment key={lineIndex}>
@@ -54,7 +61,7 @@ export function CodeListing({
       </View>
       <FadingScrollView backgroundColor="codeBackground">
         <View style={styles.code}>
-          {lines.map((tokens, lineIndex) => (
+          {renderedLines.map((tokens, lineIndex) => (
             <CodeLine
               key={lineIndex}
               tokens={tokens}

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useDeferredValue, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VIEW_LANGUAGES } from '@/features/preferences/lessonViews';
 import type { LessonView } from '@/features/preferences/preferencesStore';
@@ -19,6 +19,8 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
   const viewportHeight = visibleLineCount * lineHeight;
   const { rowHeight, handleRowLayout } = useCenteredRow(scrollViewRef, viewportHeight, lineHeight);
   const lines = useMemo(() => highlightLines(source, VIEW_LANGUAGES[view]), [source, view]);
+  // The first paint leaves lines blank that cannot be in the viewport with the active one.
+  const maxLineDistance = useDeferredValue(Infinity, visibleLineCount);
 
   return (
     <ScrollView
@@ -28,6 +30,9 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
       style={{ height: Math.max(viewportHeight, rowHeight) }}
     >
       {lines.map((tokens, lineIndex) => {
+        if (Math.abs(lineIndex + 1 - (activeLineNumber ?? 1)) > maxLineDistance) {
+          return <View key={lineIndex} style={{ height: lineHeight }} />;
+        }
         const isActive = lineIndex + 1 === activeLineNumber;
         const line = (
           <CodePaneLine
