@@ -1,4 +1,4 @@
-import type { Token, TokenKind } from './token';
+import type { Token } from './token';
 import { tokenizePseudocode } from './tokenizePseudocode';
 import { tokenizePython } from './tokenizePython';
 
