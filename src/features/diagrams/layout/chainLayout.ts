@@ -3,7 +3,13 @@ import type { NodeDiagram } from '../model/types';
 import { createChainOrdering } from './chainOrder';
 import { connectNodes, createEdge, createLoop, type Curve } from './curves';
 import { centerRectangle, getCenter, type Rectangle } from './geometry';
-import { createBadgeBox, createNodeBox, measureBadge, type PositionedNode } from './nodeScene';
+import {
+  createBadgeBox,
+  createNodeBox,
+  measureBadge,
+  resolveEdges,
+  type PositionedNode,
+} from './nodeScene';
 import { stackPointerLabels } from './pointerLabels';
 import { CAPTION_HEIGHT, createCenteredLabel, measureText, type LayoutFactory } from './scene';
 
@@ -89,17 +95,17 @@ export const createChainLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
       const arcHeight = rowHeight - bodyHeight;
       const nodes = positionNodes(diagram, stepIndex, rowIndex => rowIndex * rowHeight + arcHeight);
       const isDoublyLinked = diagram.edges.some(edge => edge.side === 'previous');
+      const isDistant = (source: Rectangle, target: Rectangle) =>
+        source.y === target.y && Math.abs(source.x - target.x) > 1.5 * pitch;
       const createCurve = (source: Rectangle, target: Rectangle) => {
         if (source === target) return createLoop(source, -Math.PI / 2);
-        const isDistant = source.y === target.y && Math.abs(source.x - target.x) > 1.5 * pitch;
-        if (isDistant) return createArc(source, target, arcHeight);
+        if (isDistant(source, target)) return createArc(source, target, arcHeight);
         return connectNodes(source, target, isDoublyLinked ? DOUBLE_LINK_BEND : 0);
       };
-      const edges = diagram.edges.flatMap(({ sourceId, targetId, mark }) => {
-        const source = nodes.find(({ id }) => id === sourceId);
-        const target = nodes.find(({ id }) => id === targetId);
-        return source && target ? createEdge(createCurve(source, target), mark, true) : [];
-      });
+      const links = resolveEdges(diagram.edges, nodes);
+      const edges = links.map(({ source, target, mark }) =>
+        createEdge(createCurve(source, target), mark, true)
+      );
       const badges = nodes.flatMap(node => {
         const corner = { x: node.x + node.width - 4, y: node.y - 1 };
         return node.badge
@@ -108,6 +114,9 @@ export const createChainLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
       });
       const tailLabels = nodes
         .filter(node => node.isTail && !node.badge)
+        .filter(
+          node => !links.some(({ source, target }) => target === node && isDistant(source, target))
+        )
         .map(node =>
           createCenteredLabel(
             'next ∅',

@@ -3,7 +3,7 @@ import type { DiagramNode, NodeDiagram } from '../model/types';
 import { connectNodes, createLoop } from './curves';
 import { centerRectangle, type Point } from './geometry';
 import { listEmbeddings, positionGraph, type IndexPair } from './graphPositions';
-import { createNodeScene } from './nodeScene';
+import { createNodeScene, resolveEdges } from './nodeScene';
 import { measureText, type LayoutFactory } from './scene';
 
 const MAX_NODE_WIDTH = 76;
@@ -57,10 +57,7 @@ export const createGraphLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
         const nodeWidth = clamp(measureLabel(node), nodeHeight, size.width);
         return center ? { ...node, ...centerRectangle(center, { ...size, width: nodeWidth }) } : [];
       });
-      const edges = diagram.edges.flatMap(edge => {
-        const source = nodes.find(({ id }) => id === edge.sourceId);
-        const target = nodes.find(({ id }) => id === edge.targetId);
-        if (!source || !target) return [];
+      const edges = resolveEdges(diagram.edges, nodes).map(({ source, target, ...edge }) => {
         if (source === target) {
           return {
             ...edge,

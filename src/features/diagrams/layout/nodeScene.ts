@@ -15,6 +15,7 @@ import {
 } from './scene';
 
 const EDGE_LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2];
+const POINTER_GAPS = [3, 20];
 const RIGHT = [1, 0] as const;
 /** Directions from a node, in order of preference. */
 const SIDES = [[-1, 0], RIGHT, [0, -1], [0, 1]] as const;
@@ -32,6 +33,15 @@ export function createNodeBox({ key, label, mark, x, y, width, height }: Positio
   const fontSize = fitFontSize(label.length, width - 5, Math.min(VALUE_FONT_SIZE, height * 0.58));
   const text = fitText(label, width - 2, fontSize);
   return { key, x, y, width, height, mark, fontSize, label: text, radius: height / 2 };
+}
+
+/** Attaches its two nodes to each edge. */
+export function resolveEdges(edges: readonly DiagramEdge[], nodes: readonly PositionedNode[]) {
+  return edges.flatMap(edge => {
+    const source = nodes.find(({ id }) => id === edge.sourceId);
+    const target = nodes.find(({ id }) => id === edge.targetId);
+    return source && target ? { ...edge, source, target } : [];
+  });
 }
 
 export function measureBadge(label: string): Size {
@@ -109,7 +119,9 @@ export function createNodeScene(
     if (node.pointerNames.length === 0) return [];
     const text = fitText(node.pointerNames.join(','), width / 2);
     const size = { width: measureText(text.length), height: CAPTION_HEIGHT };
-    const frames = listAdjacentFrames(node, size, 3, [...SIDES, ...CORNERS]);
+    const frames = POINTER_GAPS.flatMap(gap =>
+      listAdjacentFrames(node, size, gap, [...SIDES, ...CORNERS])
+    );
     return { ...claimFrame(frames), text, role: 'pointer' as const };
   });
   return {

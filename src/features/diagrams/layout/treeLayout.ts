@@ -3,7 +3,7 @@ import type { NodeDiagram } from '../model/types';
 import { connectNodes } from './curves';
 import { positionForest, type ForestPositions } from './forestPositions';
 import { centerRectangle } from './geometry';
-import { createNodeScene } from './nodeScene';
+import { createNodeScene, resolveEdges } from './nodeScene';
 import { measureText, type LayoutFactory } from './scene';
 
 const MIN_NODE_SIZE = 18;
@@ -98,15 +98,10 @@ export const createTreeLayout: LayoutFactory<NodeDiagram> = (samples, width) => 
           }),
         };
       });
-      const edges = diagram.edges.flatMap(edge => {
-        const parent = nodes.find(({ id }) => id === edge.sourceId);
-        const child = nodes.find(({ id }) => id === edge.targetId);
-        if (!parent || !child) return [];
-        return {
-          ...edge,
-          curve: diagram.isDirected ? connectNodes(child, parent) : connectNodes(parent, child),
-        };
-      });
+      const edges = resolveEdges(diagram.edges, nodes).map(({ source, target, ...edge }) => ({
+        ...edge,
+        curve: diagram.isDirected ? connectNodes(target, source) : connectNodes(source, target),
+      }));
       const scene = createNodeScene(nodes, edges, { width, height }, diagram);
 
       return { ...scene, boxes: scene.boxes.map(box => ({ ...box, isAnimated: hasSwaps })) };

@@ -6,7 +6,7 @@ export const TITLE_HEIGHT = 16;
 export const PANEL_ROW_GAP = 4;
 export const PANEL_COLUMN_GAP = 12;
 /** The first panel keeps this fraction of its height range before another panel is admitted. */
-const PRIMARY_HEIGHT_SHARE = 0.1;
+const PRIMARY_HEIGHT_SHARE = 0.22;
 
 export interface PanelFrame extends Size {
   panel: Panel;

@@ -67,7 +67,9 @@ function listChips(context: StepContext, panels: readonly Panel[]): VariableChip
         binding.value === resolveGroup(group, context)?.value
     ) ||
     overlays?.nodeVariables.includes(binding) ||
-    (overlays && context.scopes[0]?.staleNames.includes(binding.name)) ||
+    (overlays &&
+      typeof binding.value === 'string' &&
+      context.scopes[0]?.staleNames.includes(binding.name)) ||
     isLinkedRecord(binding.value) ||
     (isObjectValue(binding.value) &&
       [...drawnValues, overlays?.distances?.value].includes(binding.value));

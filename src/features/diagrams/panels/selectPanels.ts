@@ -50,7 +50,9 @@ function createSequencePanels(profile: RunProfile, groups: ClassifiedGroup[], al
   const threshold = MAJOR_ACCESS_SHARE * getMaximum(groups, group => group.accessCount);
   const getLength = (group: ClassifiedGroup) => listEntries(group.largestValue).length;
   const suitsBars = (group: ClassifiedGroup) =>
-    group.shape === 'numbers' && 2 * getLength(group) >= getMaximum(groups, getLength);
+    group.shape === 'numbers' &&
+    group.isTraversed &&
+    2 * getLength(group) >= getMaximum(groups, getLength);
   const isMajor = (group: ClassifiedGroup) =>
     group.accessCount >= threshold && (!holdsTuples(group) || startsEmpty(group));
   return [
