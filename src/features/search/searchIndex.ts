@@ -13,6 +13,7 @@ interface IndexEntry<Lesson> {
   tags: string;
   summary: string;
   titleInitials: string;
+  titleWordCount: number;
   titleLetterCount: number;
   /** All fields without spaces. A term that is absent here cannot match any field. */
   allLetters: string;
@@ -59,6 +60,7 @@ export function buildSearchIndex<Lesson extends SearchableLesson>(
       tags: padWords(tagWords),
       summary: padWords(summaryWords),
       titleInitials: titleWords.map(word => word.charAt(0)).join(''),
+      titleWordCount: titleWords.length,
       titleLetterCount: titleLetters.length,
       allLetters: titleLetters + tagWords.join('') + summaryWords.join(''),
     };
@@ -95,7 +97,7 @@ function rankEntry(entry: IndexEntry<unknown>, terms: Term[], joinedTerm: Term):
   return isExactTitle ? RANK.exactTitle : rank;
 }
 
-/** The lessons that match every word of `query`, by rank and then by title length. */
+/** The lessons that match every word of `query`, by rank, title word count and index order. */
 export function searchLessons<Lesson>(index: SearchIndex<Lesson>, query: string): Lesson[] {
   const words = extractWords(query);
   if (words.length === 0) return [];
@@ -111,7 +113,7 @@ export function searchLessons<Lesson>(index: SearchIndex<Lesson>, query: string)
     .filter(({ rank }) => rank !== RANK.none)
     .sort(
       (left, right) =>
-        left.rank - right.rank || left.entry.titleLetterCount - right.entry.titleLetterCount
+        left.rank - right.rank || left.entry.titleWordCount - right.entry.titleWordCount
     )
     .map(({ entry }) => entry.lesson);
 }

@@ -99,3 +99,12 @@ it.each([
 
   expect(screen.getByTestId('active-python-line')).toBeOnTheScreen();
 });
+
+it('hides the code on request and shows it again', async () => {
+  await pressButton('Hide code');
+  expect(screen.queryByTestId('active-algorithm-line')).toBeNull();
+
+  await pressButton('Show code');
+
+  expect(screen.getByTestId('active-algorithm-line')).toBeOnTheScreen();
+});

@@ -55,19 +55,15 @@ export function LessonRow({
         {detail === 'category' && <CategoryTile categoryId={lesson.categoryId} />}
         <View style={hasLargeText ? styles.stackedContent : styles.inlineContent}>
           <View style={styles.texts}>
-            <View style={styles.titleRow}>
-              <Text
-                variant="bodyStrong"
-                numberOfLines={hasLargeText ? undefined : 2}
-                style={styles.texts}
-              >
-                {title ?? lesson.title}
-              </Text>
-              {isComplete && <Icon name="check-circle" size={15} color="success" />}
-            </View>
-            <Text variant="small" color="textMuted" numberOfLines={1}>
-              {detailText}
+            <Text variant="bodyStrong" numberOfLines={hasLargeText ? undefined : 2}>
+              {title ?? lesson.title}
             </Text>
+            <View style={styles.detailRow}>
+              {isComplete && <Icon name="check-circle" size={15} color="success" />}
+              <Text variant="small" color="textMuted" numberOfLines={1} style={styles.texts}>
+                {detailText}
+              </Text>
+            </View>
           </View>
           <DifficultyBadge difficulty={lesson.difficulty} />
         </View>
@@ -90,6 +86,6 @@ const styles = StyleSheet.create({
   },
   stackedContent: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   texts: { flexShrink: 1, maxWidth: '100%' },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   trailingButton: { position: 'absolute', right: SPACING.xs },
 });

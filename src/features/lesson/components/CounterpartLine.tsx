@@ -4,8 +4,8 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
 import type { LessonView } from '@/features/preferences/preferencesStore';
+import { extractStatement } from '@/lib/syntax/extractStatement';
 import type { Token } from '@/lib/syntax/token';
-import { extractStatement } from '../extractStatement';
 
 const LANGUAGE_NAMES: Record<LessonView, string> = { algorithm: 'pseudocode', python: 'Python' };
 

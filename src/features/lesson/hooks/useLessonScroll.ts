@@ -9,7 +9,7 @@ import type { LessonView } from '@/features/preferences/preferencesStore';
 
 const TITLE_HEIGHT = 36;
 /** The view switch unpins when less than this much of the code section is left on screen. */
-const MIN_VISIBLE_CODE_HEIGHT = 180;
+const MIN_VISIBLE_CODE_HEIGHT = 260;
 
 interface LessonScroll {
   isTitleHidden: boolean;

@@ -9,6 +9,7 @@ import { Separator } from '@/components/ui/Separator';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { openLesson } from '@/features/catalog/lessonNavigation';
+import { ProgressLabel } from '@/features/progress/components/ProgressLabel';
 import type { ProgressSummary } from '@/features/progress/summarizeProgress';
 import type { StudyPath } from '../studyPaths';
 
@@ -29,9 +30,7 @@ export function StudyPathCard({ path, progress }: Props) {
         <GradientTile icon={path.icon} gradient={path.gradient} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{path.name}</Text>
-          <Text variant="small" color="textMuted">
-            {progress.label}
-          </Text>
+          <ProgressLabel progress={progress} />
         </View>
         <ProgressRing fraction={progress.fraction} size={28}>
           {!nextLesson && <Icon name="check" size={14} color="success" />}

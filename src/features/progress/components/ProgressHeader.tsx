@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { ProgressSummary } from '../summarizeProgress';
+import { ProgressLabel } from './ProgressLabel';
 
 interface Props {
   tile: ReactNode;
@@ -22,14 +23,12 @@ export function ProgressHeader({ tile, title, description, progress, children }:
       <View style={styles.titleRow}>
         {hasRoomForGraphics && tile}
         <View style={styles.titles}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="small" color="textMuted">
-            {progress.label}
-          </Text>
+          <ProgressLabel progress={progress} />
         </View>
-        {hasRoomForGraphics && (
+        {hasRoomForGraphics && progress.lessonCount > 0 && (
           <ProgressRing fraction={progress.fraction} size={48} strokeWidth={4}>
             <Text variant="captionStrong" allowFontScaling={false}>
               {Math.round(progress.fraction * 100)}%

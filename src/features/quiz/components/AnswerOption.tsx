@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { InlineSpans } from '@/components/markdown/InlineSpans';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
@@ -7,6 +7,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { PRESSED_SCALE } from '@/constants/motion';
 import { useTheme } from '@/context/ThemeContext';
 import { getPlainText, parseInline } from '@/lib/markdown/parseInline';
+
+const ICON_SIZE = 18;
 
 const STATE_APPEARANCES = {
   neutral: { background: 'background', border: 'background', foreground: 'text', icon: null },
@@ -51,7 +53,9 @@ export function AnswerOption({ answer, answerIndex, state, isChosen, disabled, o
       <Text color={foreground} style={styles.answer}>
         <InlineSpans nodes={nodes} variant="body" hasCodeBackground={false} />
       </Text>
-      {icon && <Icon name={icon} size={18} color={foreground} />}
+      <View style={styles.iconSlot}>
+        {icon && <Icon name={icon} size={ICON_SIZE} color={foreground} />}
+      </View>
     </ScalePressable>
   );
 }
@@ -68,4 +72,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   answer: { flex: 1 },
+  // Reserved, so that the answer does not wrap differently once it is marked.
+  iconSlot: { width: ICON_SIZE },
 });

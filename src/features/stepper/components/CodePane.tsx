@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { VIEW_LANGUAGES } from '@/features/preferences/lessonViews';
 import type { LessonView } from '@/features/preferences/preferencesStore';
+import { extractStatement } from '@/lib/syntax/extractStatement';
 import { highlightLines } from '@/lib/syntax/highlightLines';
 import { useCenteredRow } from '../hooks/useCenteredRow';
 import { useStepperLayout } from '../hooks/useStepperLayout';
@@ -22,6 +23,33 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
   // The first paint leaves lines blank that cannot be in the viewport with the active one.
   const maxLineDistance = useDeferredValue(Infinity, visibleLineCount);
 
+  const startIndex = (activeLineNumber ?? 1) - 1;
+  const statementLineCount = activeLineNumber
+    ? extractStatement(lines, activeLineNumber).length
+    : 0;
+  const endIndex = startIndex + Math.min(statementLineCount, visibleLineCount);
+
+  const rows = lines.map((tokens, lineIndex) =>
+    Math.abs(lineIndex - startIndex) > maxLineDistance ? (
+      <View key={lineIndex} style={{ height: lineHeight }} />
+    ) : (
+      <CodePaneLine
+        key={lineIndex}
+        view={view}
+        tokens={tokens}
+        lineNumber={lineIndex + 1}
+        lineCount={lines.length}
+        fontSize={codeFontSize}
+        isActive={lineIndex >= startIndex && lineIndex < endIndex}
+      />
+    )
+  );
+  const activeStatement = activeLineNumber !== undefined && (
+    <View key={`active-${startIndex}`} testID={`active-${view}-line`} onLayout={handleRowLayout}>
+      {rows.slice(startIndex, endIndex)}
+    </View>
+  );
+
   return (
     <ScrollView
       ref={scrollViewRef}
@@ -29,29 +57,7 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
       showsVerticalScrollIndicator={false}
       style={{ height: Math.max(viewportHeight, rowHeight) }}
     >
-      {lines.map((tokens, lineIndex) => {
-        if (Math.abs(lineIndex + 1 - (activeLineNumber ?? 1)) > maxLineDistance) {
-          return <View key={lineIndex} style={{ height: lineHeight }} />;
-        }
-        const isActive = lineIndex + 1 === activeLineNumber;
-        const line = (
-          <CodePaneLine
-            key={lineIndex}
-            view={view}
-            tokens={tokens}
-            lineNumber={lineIndex + 1}
-            lineCount={lines.length}
-            fontSize={codeFontSize}
-            isActive={isActive}
-          />
-        );
-        if (!isActive) return line;
-        return (
-          <View key={lineIndex} testID={`active-${view}-line`} onLayout={handleRowLayout}>
-            {line}
-          </View>
-        );
-      })}
+      {[...rows.slice(0, startIndex), activeStatement, ...rows.slice(endIndex)]}
     </ScrollView>
   );
 }

@@ -11,6 +11,7 @@ import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import type { Playback } from '../hooks/usePlayback';
 import { useStepperLayout } from '../hooks/useStepperLayout';
+import { StepCounter } from './StepCounter';
 
 const BUTTON_SIZE = 48;
 const LARGE_PLAY_BUTTON_SIZE = 60;
@@ -20,9 +21,11 @@ interface Props {
   onRestart: () => void;
   /** Present while the step is waiting for input; it replaces stepping forward. */
   onRequestInput?: () => void;
+  /** A button at the end of the slider's row. */
+  accessory: ReactNode;
 }
 
-export function PlaybackControls({ playback, onRestart, onRequestInput }: Props) {
+export function PlaybackControls({ playback, onRestart, onRequestInput, accessory }: Props) {
   const { colors } = useTheme();
   const { stepIndex, stepCount, isLastStep, isPlaying, speed, seekToStep } = playback;
   const playButtonSize = useStepperLayout().showsBothPanes ? LARGE_PLAY_BUTTON_SIZE : BUTTON_SIZE;
@@ -37,15 +40,8 @@ export function PlaybackControls({ playback, onRestart, onRequestInput }: Props)
           maximumValue={Math.max(1, stepCount - 1)}
           onChange={seekToStep}
         />
-        <View>
-          {/* The widest label reserves the space, so the slider does not resize under a finger. */}
-          <Text aria-hidden {...COUNTER_PROPS} style={styles.counterSpacer}>
-            Step {'0'.repeat(String(stepCount).length)} of {stepCount}
-          </Text>
-          <Text {...COUNTER_PROPS} style={styles.counter}>
-            Step {stepIndex + 1} of {stepCount}
-          </Text>
-        </View>
+        <StepCounter stepNumber={stepIndex + 1} stepCount={stepCount} />
+        {accessory}
       </View>
       <View style={styles.row}>
         <ControlButton label="Restart" onPress={onRestart}>
@@ -83,12 +79,6 @@ export function PlaybackControls({ playback, onRestart, onRequestInput }: Props)
   );
 }
 
-const COUNTER_PROPS = {
-  variant: 'captionStrong',
-  color: 'textMuted',
-  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
-} as const;
-
 interface ControlButtonProps {
   label: string;
   disabled?: boolean;
@@ -119,8 +109,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: 20,
   },
-  counterSpacer: { opacity: 0, paddingLeft: SPACING.xs },
-  counter: { position: 'absolute', left: 0, right: 0, textAlign: 'right' },
   button: { width: BUTTON_SIZE, height: BUTTON_SIZE },
   disabled: { opacity: 0.35 },
 });

@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BackButton } from '@/components/ui/BackButton';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { MessageScreen } from '@/components/ui/MessageScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -27,6 +29,7 @@ export function Stepper({ title, body, initialStepIndex }: Props) {
   const [inputs, setInputs] = useState<Record<string, string>>({});
   const [stdinLines, setStdinLines] = useState<string[]>([]);
   const [isPromptRequested, setIsPromptRequested] = useState(false);
+  const [isCodeHidden, setIsCodeHidden] = useState(false);
   const run = useMemo(
     () => runProgram(body.algorithm, { inputs, stdinLines }),
     [body.algorithm, inputs, stdinLines]
@@ -92,9 +95,22 @@ export function Stepper({ title, body, initialStepIndex }: Props) {
           isAnnounced={!playback.isPlaying}
           onRequestInput={requestInput}
         />
-        <CodePanes sources={body} algorithmLineNumber={step.lineNumber} />
+        {!isCodeHidden && <CodePanes sources={body} algorithmLineNumber={step.lineNumber} />}
       </ScrollView>
-      <PlaybackControls playback={playback} onRestart={restartRun} onRequestInput={requestInput} />
+      <PlaybackControls
+        playback={playback}
+        onRestart={restartRun}
+        onRequestInput={requestInput}
+        accessory={
+          <IconButton
+            label={isCodeHidden ? 'Show code' : 'Hide code'}
+            variant="plain"
+            onPress={() => setIsCodeHidden(!isCodeHidden)}
+          >
+            <Icon name={isCodeHidden ? 'minimize-2' : 'maximize-2'} size={18} color="textMuted" />
+          </IconButton>
+        }
+      />
       {isOpenEnded && (
         <InputPrompt
           key={stdinLines.length}
@@ -109,7 +125,7 @@ export function Stepper({ title, body, initialStepIndex }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, marginLeft: SPACING.xs },
+  title: { flex: 1, minWidth: 0, marginLeft: SPACING.xs },
   content: {
     flexGrow: 1,
     gap: SPACING.sm,
