@@ -5,7 +5,6 @@ import type { ColorRole } from '@/constants/colors';
 import { useTheme } from '@/context/ThemeContext';
 
 const END_TOLERANCE = 12;
-const FADE_LENGTH = 28;
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_ENDS = { x: { x: 1, y: 0 }, y: { x: 0, y: 1 } };
 
@@ -61,6 +60,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1 },
   fade: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'none' },
-  rightFade: { top: 0, width: FADE_LENGTH },
-  bottomFade: { left: 0, height: FADE_LENGTH },
+  rightFade: { top: 0, width: 28 },
+  bottomFade: { left: 0, height: 14 },
 });
