@@ -62,9 +62,8 @@ test('5. Copy shows the toast and copies the python field exactly', async ({ app
 
   await app.pressButton('Copy');
 
-  await expect.poll(() => app.readClipboard()).toBe(BUBBLE_SORT.python);
-  await app.finishAnimations();
-  await expect(app.getText('Copied')).toBeVisible();
+  await app.expectToast('Copied');
+  expect(await app.readClipboard()).toBe(BUBBLE_SORT.python);
 });
 
 test('6. Difficulty filter lists matching lessons, or the empty message', async ({ app }) => {

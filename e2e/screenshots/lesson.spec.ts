@@ -24,7 +24,7 @@ test('lesson: toast', async ({ app, captureScreen, page }) => {
   await app.pressTab('Python');
   await app.pauseClock();
   await app.pressButton('Copy');
-  await app.finishAnimations();
+  await app.expectToast('Copied');
   await captureScreen('05-lesson-05-toast', 'Copied');
 });
 

@@ -35,6 +35,6 @@ test('settings: failed sync', async ({ app, captureScreen, page }) => {
   await app.setOffline(true);
   await app.pauseClock();
   await app.pressButton(/^Sync now/);
-  await app.finishAnimations();
+  await app.expectToast("Couldn't sync. Check your connection.");
   await captureScreen('10-settings-4-sync-failed', /^Couldn't sync/);
 });

@@ -50,6 +50,13 @@ export class AppDriver {
     return this.page.clock.runFor(ANIMATION_DURATION_MS);
   }
 
+  /** With the clock paused, a toast stays hidden until its entry animation has run. */
+  async expectToast(message: string): Promise<void> {
+    await expect(this.page.getByText(message, { exact: true })).toBeAttached();
+    await this.finishAnimations();
+    await expect(this.getText(message)).toBeVisible();
+  }
+
   getControl(role: Role, name: string | RegExp): Locator {
     return this.page.getByRole(role, { name, exact: true });
   }
