@@ -14,7 +14,9 @@ def generate_inputs(rng):
 def print_expected_output(grid, row, col, new):
     """Compute the region as a fixed point over same-valued cells at distance 1."""
     old = grid[row][col]
-    matches = [(r, c) for r, cells in enumerate(grid) for c, cell in enumerate(cells) if cell == old]
+    matches = [
+        (r, c) for r, cells in enumerate(grid) for c, cell in enumerate(cells) if cell == old
+    ]
     region = {(row, col)}
     for _ in matches:
         region |= {cell for cell in matches for member in region if dist(cell, member) == 1}

@@ -10,7 +10,9 @@ def generate_inputs(rng):
 def count_components(nodes, edges):
     labels = {node: node for node in nodes}
     for u, v, _ in edges:
-        labels = {node: labels[u] if label == labels[v] else label for node, label in labels.items()}
+        labels = {
+            node: labels[u] if label == labels[v] else label for node, label in labels.items()
+        }
     return len(set(labels.values()))
 
 

@@ -1,11 +1,14 @@
 def generate_inputs(rng):
-    jobs = [(name, rng.random() < 0.3) for name in rng.choices("abcdef", k=rng.randint(0, 8))]
-    return {"jobs": jobs, "cancel_last": rng.random() < 0.5}
+    return {
+        "jobs": rng.choices("abcdef", k=rng.randint(0, 8)),
+        "urgent": rng.sample("abcdef", k=rng.randint(0, 3)),
+        "cancel_last": rng.random() < 0.5,
+    }
 
 
-def print_expected_output(jobs, cancel_last):
-    names = [name for name, is_urgent in reversed(jobs) if is_urgent]
-    names += [name for name, is_urgent in jobs if not is_urgent]
+def print_expected_output(jobs, urgent, cancel_last):
+    names = [name for name in reversed(jobs) if name in urgent]
+    names += [name for name in jobs if name not in urgent]
     if cancel_last and names:
         *names, canceled_name = names
         print("Cancel", canceled_name)

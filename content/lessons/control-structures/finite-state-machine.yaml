@@ -10,24 +10,24 @@ algorithm: |
   // Accepted if it ends in 01.
   bits ← "011001"
 
-  // A row per state, a column per bit.
-  table ← [
-    [1, 0], // State 0: no progress
-    [1, 2], // State 1: just read 0
-    [1, 0]  // State 2: just read 01
-  ]
-  state ← 0
+  // S0: no progress, S1: just read 0,
+  // S2: just read 01.
+  table ← {
+    "S0": {"0": "S1", "1": "S0"},
+    "S1": {"0": "S1", "1": "S2"},
+    "S2": {"0": "S1", "1": "S0"}
+  }
+  state ← "S0"
   FOR EACH bit IN bits DO
     IF bit NOT IN "01" THEN
       OUTPUT "Use only 0 and 1"
-      state ← 0
+      state ← "S0"
       BREAK
     ENDIF
-    column ← INT(bit)
-    state ← table[state][column]
+    state ← table[state][bit]
   ENDFOR
 
-  IF state = 2 THEN
+  IF state = "S2" THEN
     OUTPUT "Accepted"
   ELSE
     OUTPUT "Rejected"
@@ -36,22 +36,22 @@ python: |
   # Accepted if it ends in 01.
   bits = "011001"
 
-  # A row per state, a column per bit.
-  table = [
-      [1, 0],  # State 0: no progress
-      [1, 2],  # State 1: just read 0
-      [1, 0],  # State 2: just read 01
-  ]
-  state = 0
+  # S0: no progress, S1: just read 0,
+  # S2: just read 01.
+  table = {
+      "S0": {"0": "S1", "1": "S0"},
+      "S1": {"0": "S1", "1": "S2"},
+      "S2": {"0": "S1", "1": "S0"},
+  }
+  state = "S0"
   for bit in bits:
       if bit not in "01":
           print("Use only 0 and 1")
-          state = 0
+          state = "S0"
           break
-      column = int(bit)
-      state = table[state][column]
+      state = table[state][bit]
 
-  if state == 2:
+  if state == "S2":
       print("Accepted")
   else:
       print("Rejected")
@@ -63,32 +63,32 @@ explanationMd: |
   Ours reads a string of bits, the characters 0 and 1, and decides whether it ends in `01`. The current state and the next bit fix the next state. Each such move is a **transition**:
 
   ```text
-  state            read 0   read 1
-  0 no progress    go to 1  go to 0
-  1 just read 0    go to 1  go to 2
-  2 just read 01   go to 1  go to 0
+  state            read 0  read 1
+  S0 no progress   to S1   to S0
+  S1 just read 0   to S1   to S2
+  S2 just read 01  to S1   to S0
   ```
 
-  State 0 is the **start state** and state 2 is the **accepting state**.
+  S0 is the **start state** and S2 is the **accepting state**. A **state diagram** draws the same table, with a circle for each state and a labelled arrow for each transition.
 
-  Reading `011001` takes the machine through states 1, 2, 0, 1, 1 and 2. It finishes in state 2, so the string is accepted. The earlier visit to state 2 counts for nothing: `011` alone would be rejected.
+  Reading `011001` takes the machine through S1, S2, S0, S1, S1 and S2. It finishes in S2, so the string is accepted. The earlier visit to S2 counts for nothing: `011` alone would be rejected.
 
   ## The table is the program
 
-  In code, the table is a list of rows, each a list itself. Square brackets after a list pick an item by its position, or **index**, counting from 0. So `table[2]` is the last row, `[1, 0]`, and `table[2][0]` is 1.
+  In code, the table is a **map**, which Python calls a dictionary. Square brackets look up the value stored under a **key**. So `table["S2"]` is the last row, itself a map from each bit to a state, and `table["S2"]["0"]` is `"S1"`.
 
   To recognise another pattern, change the table and the accepting state. The loop stays as it is, provided that every state has a transition for both bits.
 
-  `NOT IN` spots any other character. The program then returns to state 0 and leaves the loop, so the string is rejected.
+  `NOT IN` spots any other character. The program then returns to S0 and leaves the loop, so the string is rejected.
 
   ## What it cannot do
 
   One lookup per symbol makes the machine O(n), and its memory never grows. That is also its limit. It cannot check that a string of any length has as many 0s as 1s, because every possible difference would need a state of its own.
 questions:
-  - prompt: A machine for strings ending in `01` has states 0 (no progress), 1 (just read 0) and 2 (just read 01). Starting from state 0, which states does it move to on reading `1010`?
-    correctAnswer: 0, 1, 2, 1
-    incorrectAnswers: ['0, 1, 2, 0', '0, 1, 2, 2', '1, 0, 1, 0']
-    explanation: The first 1 is no help, and `01` then leads to state 2. The final 0 could begin another `01`, so it leads to state 1 rather than 0.
+  - prompt: A machine for strings ending in `01` has states S0 (no progress), S1 (just read 0) and S2 (just read 01). Starting from S0, which states does it move to on reading `1010`?
+    correctAnswer: S0, S1, S2, S1
+    incorrectAnswers: ['S0, S1, S2, S0', 'S0, S1, S2, S2', 'S1, S0, S1, S0']
+    explanation: The first 1 is no help, and `01` then leads to S2. The final 0 could begin another `01`, so it leads to S1 rather than S0.
   - prompt: What decides the next state of a finite state machine?
     correctAnswer: The current state and the symbol read
     incorrectAnswers:

@@ -24,8 +24,7 @@ algorithm: |
 
   FUNCTION PopMinimum(heap)
   BEGIN
-    last ← LENGTH(heap) - 1
-    SWAP heap[0], heap[last]
+    SWAP heap[0], heap[LENGTH(heap) - 1]
     minimum ← POP(heap)
     size ← LENGTH(heap)
     i ← 0
@@ -69,8 +68,7 @@ python: |
 
 
   def pop_minimum(heap):
-      last = len(heap) - 1
-      heap[0], heap[last] = heap[last], heap[0]
+      heap[0], heap[-1] = heap[-1], heap[0]
       minimum = heap.pop()
       size = len(heap)
       i = 0

@@ -6,14 +6,22 @@ tags: [graph, representation, vertex, vertices, edge, undirected, exam, intervie
 relatedIds: [breadth-first-search, two-dimensional-arrays, dictionaries-and-sets, floyd-warshall]
 spaceComplexity: O(V + E) or O(V²)
 algorithm: |
-  PROCEDURE AddEdge(graph, source, target)
+  FUNCTION BuildLists(edges)
   BEGIN
-    IF source NOT IN graph THEN
-      graph[source] ← []
-    ENDIF
-    IF target NOT IN graph[source] THEN
-      APPEND(graph[source], target)
-    ENDIF
+    graph ← {}
+    FOR EACH u, v IN edges DO
+      graph[u], graph[v] ← [], []
+    ENDFOR
+    // Undirected: store both directions.
+    FOR EACH u, v IN edges DO
+      IF v NOT IN graph[u] THEN
+        APPEND(graph[u], v)
+      ENDIF
+      IF u NOT IN graph[v] THEN
+        APPEND(graph[v], u)
+      ENDIF
+    ENDFOR
+    RETURN graph
   END
 
   FUNCTION BuildMatrix(graph)
@@ -38,21 +46,23 @@ algorithm: |
     ("B", "C"), ("C", "D")
   ]
 
-  graph ← {}
-  FOR EACH u, v IN edges DO
-    AddEdge(graph, u, v)
-    AddEdge(graph, v, u) // Undirected
-  ENDFOR
+  graph ← BuildLists(edges)
   OUTPUT graph
   FOR EACH cells IN BuildMatrix(graph) DO
     OUTPUT cells
   ENDFOR
 python: |
-  def add_edge(graph, source, target):
-      if source not in graph:
-          graph[source] = []
-      if target not in graph[source]:
-          graph[source].append(target)
+  def build_lists(edges):
+      graph = {}
+      for u, v in edges:
+          graph[u], graph[v] = [], []
+      # Undirected: store both directions.
+      for u, v in edges:
+          if v not in graph[u]:
+              graph[u].append(v)
+          if u not in graph[v]:
+              graph[v].append(u)
+      return graph
 
 
   def build_matrix(graph):
@@ -73,10 +83,7 @@ python: |
       ("B", "C"), ("C", "D"),
   ]
 
-  graph = {}
-  for u, v in edges:
-      add_edge(graph, u, v)
-      add_edge(graph, v, u)  # Undirected
+  graph = build_lists(edges)
   print(graph)
   for cells in build_matrix(graph):
       print(cells)

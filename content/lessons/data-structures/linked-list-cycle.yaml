@@ -34,18 +34,16 @@ algorithm: |
   values ← [1, 2, 3, 4, 5, 6]
   cycle_index ← 2
 
-  head, tail ← NULL, NULL
-  FOR i ← LENGTH(values) - 1 TO 0 STEP -1 DO
-    head ← NEW Node(values[i], head)
-    IF tail = NULL THEN
-      tail ← head
-    ENDIF
-    IF i = cycle_index THEN
-      tail.next ← head
-    ENDIF
+  n ← LENGTH(values)
+  nodes ← [NULL] * (n + 1)
+  FOR i ← n - 1 TO 0 STEP -1 DO
+    nodes[i] ← NEW Node(values[i], nodes[i + 1])
   ENDFOR
+  IF 0 ≤ cycle_index < n THEN
+    nodes[n - 1].next ← nodes[cycle_index]
+  ENDIF
 
-  start ← FindCycleStart(head)
+  start ← FindCycleStart(nodes[0])
   IF start = NULL THEN
     OUTPUT "No cycle"
   ELSE
@@ -79,15 +77,14 @@ python: |
   values = [1, 2, 3, 4, 5, 6]
   cycle_index = 2
 
-  head, tail = None, None
-  for i in range(len(values) - 1, -1, -1):
-      head = Node(values[i], head)
-      if tail is None:
-          tail = head
-      if i == cycle_index:
-          tail.next = head
+  n = len(values)
+  nodes = [None] * (n + 1)
+  for i in range(n - 1, -1, -1):
+      nodes[i] = Node(values[i], nodes[i + 1])
+  if 0 <= cycle_index < n:
+      nodes[n - 1].next = nodes[cycle_index]
 
-  start = find_cycle_start(head)
+  start = find_cycle_start(nodes[0])
   if start is None:
       print("No cycle")
   else:

@@ -14,8 +14,7 @@ algorithm: |
       IF weight ≤ 0 THEN
         RAISE "Weights must be above 0"
       ENDIF
-      ratio ← value / weight
-      APPEND(ranked, (ratio, name, weight))
+      APPEND(ranked, (value / weight, name, weight))
     ENDFOR
     ranked ← REVERSED(SORTED(ranked))
     total ← 0.0
@@ -51,8 +50,7 @@ python: |
       for name, weight, value in items:
           if weight <= 0:
               raise ValueError("Weights must be above 0")
-          ratio = value / weight
-          ranked.append((ratio, name, weight))
+          ranked.append((value / weight, name, weight))
       ranked.sort(reverse=True)
       total = 0.0
       for ratio, name, weight in ranked:

@@ -32,10 +32,10 @@ algorithm: |
     RETURN matches
   END
 
-  FUNCTION HashText(text)
+  FUNCTION HashText(chars)
   BEGIN
     value ← 0
-    FOR EACH char IN text DO
+    FOR EACH char IN chars DO
       value ← (value * BASE + ORD(char)) MOD PRIME
     ENDFOR
     RETURN value
@@ -67,9 +67,9 @@ python: |
       return matches
 
 
-  def hash_text(text):
+  def hash_text(chars):
       value = 0
-      for char in text:
+      for char in chars:
           value = (value * BASE + ord(char)) % PRIME
       return value
 
