@@ -52,3 +52,7 @@ test('lesson IDs select among the published lessons', async () => {
 test('a redirect is reported, not followed', async () => {
   await expect(checkServer(`${serverUrl}wrong`, [], python)).rejects.toThrow('status 302');
 });
+
+test('an address without a scheme is reported with the option', async () => {
+  await expect(checkServer('lessons', [], python)).rejects.toThrow('--url must be the address');
+});

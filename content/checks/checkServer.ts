@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parseProgram, ProgramError, runProgram } from '@/lib/pseudocode';
+import { runProgram } from '@/lib/pseudocode';
 
 import { LessonViews } from './LessonViews';
 import type { PythonRuntime } from './python/PythonRuntime';
@@ -19,19 +19,19 @@ export interface ServerReport {
 async function fetchLessons(serverUrl: string) {
   const url = `${serverUrl.replace(/\/$/, '')}/v1/lessons`;
   // The response's Python is executed, so it must come from the named server itself.
-  const response = await fetch(url, { redirect: 'manual' });
+  const response = await fetch(url, { redirect: 'manual' }).catch((cause: unknown) => {
+    throw new Error(`GET ${url} failed; --url must be the address of a running server`, { cause });
+  });
   if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
   return v.parse(responseSchema, await response.json()).items;
 }
 
 function findSkipReason(algorithm: string): string | undefined {
-  try {
-    parseProgram(algorithm);
-  } catch (error) {
-    if (!(error instanceof ProgramError)) throw error;
+  const { program, status, error } = runProgram(algorithm);
+  if (!program && error) {
     return `the pseudocode is not executable: line ${error.lineNumber}: ${error.message}`;
   }
-  return runProgram(algorithm).status === 'awaitingInput' ? 'it needs INPUT' : undefined;
+  return status === 'awaitingInput' ? 'it needs INPUT' : undefined;
 }
 
 /** Checks that both views agree on their default input, for the lessons that a server publishes. */

@@ -1,3 +1,4 @@
+import { parseProgram } from '@/lib/pseudocode';
 import { listStatements, type OutlineKind } from '@/lib/pseudocode/alignment/outline';
 import { outlineAlgorithm } from '@/lib/pseudocode/alignment/outlineAlgorithm';
 import { outlinePython } from '@/lib/pseudocode/alignment/outlinePython';
@@ -21,7 +22,7 @@ export function measureLinkCoverage(views: LessonViews): LinkCoverage {
 
   const pythonKinds = listStatements(outlinePython(sources.python)).map(({ kind }) => kind);
   const lineNumbers = new Set(
-    listStatements(outlineAlgorithm(sources.algorithm))
+    listStatements(outlineAlgorithm(sources.algorithm, parseProgram(sources.algorithm)))
       .filter(({ kind }) => pythonKinds.includes(kind) || !OPTIONAL_KINDS.includes(kind))
       .map(statement => statement.lineNumber)
       .filter(lineNumber => executedLineNumbers.has(lineNumber))

@@ -18,10 +18,12 @@ def map_lines_to_statements(module):
     # ast.walk is breadth-first, so inner statements overwrite outer ones.
     for node in ast.walk(module):
         if isinstance(node, ast.match_case):
-            statement, first_node, last_node = node.pattern, node.pattern, node.guard or node.pattern
+            statement = first_node = node.pattern
+            last_node = node.guard or node.pattern
         elif isinstance(node, (ast.stmt, ast.ExceptHandler)):
             decorators = getattr(node, "decorator_list", [])
-            statement, first_node, last_node = node, [*decorators, node][0], node
+            statement = last_node = node
+            first_node = decorators[0] if decorators else node
         else:
             continue
         for line_number in range(first_node.lineno, last_node.end_lineno + 1):
