@@ -1,5 +1,6 @@
--- Editors write to these tables directly, so the content rules live here. The size limits keep a
--- lesson under 140,000 characters; Android cannot read back a stored value above 2 MB.
+-- Editors write to these tables directly, so the content rules live here. Android cannot read back
+-- a stored value above 2 MB. The size limits keep a lesson under 140,000 characters, and the app's
+-- index of 1,200 lessons (IDs, title, summary and tags) under 1,700,000.
 CREATE FUNCTION normalize_and_validate_category() RETURNS trigger
 LANGUAGE plpgsql SET search_path = public, pg_temp AS $$
 BEGIN
@@ -25,7 +26,8 @@ BEGIN
   NEW.summary := normalize_text('summary', NEW.summary, 500);
   NEW.time_complexity := nullif(normalize_text('time_complexity', NEW.time_complexity, 100), '');
   NEW.space_complexity := nullif(normalize_text('space_complexity', NEW.space_complexity, 100), '');
-  NEW.tags := normalize_list('tags', NEW.tags, 30, 60);
+  NEW.tags := normalize_list('tags', NEW.tags, 20, 60);
+  PERFORM check_length('tags in total', array_to_string(NEW.tags, ''), 300);
   NEW.related_ids := normalize_list('related_ids', NEW.related_ids, 20, 100);
   PERFORM normalize_id('related_ids element', related_id) FROM unnest(NEW.related_ids) AS related_id;
 

@@ -93,11 +93,20 @@ describe('size limits', () => {
   });
 
   test.each([
-    ['tags', 30],
+    ['tags', 20],
     ['related_ids', 20],
   ])('%s holds at most %d elements', async (column, limit) => {
     await expect(insertLesson(editor, { [column]: Array(limit + 1).fill('x') })).rejects.toThrow(
       `${column} must have at most ${limit} elements`
+    );
+  });
+
+  test('tags hold at most 300 characters in total', async () => {
+    const tags = Array<string>(5).fill('x'.repeat(60));
+    await insertLesson(editor, { id: 'at-limit', tags });
+
+    await expect(insertLesson(editor, { id: 'over-limit', tags: [...tags, 'x'] })).rejects.toThrow(
+      'tags in total must have at most 300 characters, received 301'
     );
   });
 });

@@ -33,19 +33,40 @@ function estimateDatabaseBytes(storage) {
   return pageCounts.reduce((sum, pageCount) => sum + pageCount) * SQLITE_PAGE_BYTES;
 }
 
-let services;
+/** A lesson whose index entry has every field at the database's size limit. */
+function createLessonAtLimits(index) {
+  return createLesson({
+    id: String(index).padStart(100, 'x'),
+    categoryId: 'x'.repeat(100),
+    title: 'x'.repeat(200),
+    summary: 'x'.repeat(500),
+    tags: Array(20).fill('x'.repeat(15)),
+  });
+}
 
-beforeEach(async () => {
-  const lessons = Array.from({ length: LESSON_COUNT }, (_, index) => createLargeLesson(index));
-  services = await createSyncedServices(lessons);
+function syncLessons(createRecord) {
+  return createSyncedServices(
+    Array.from({ length: LESSON_COUNT }, (_, index) => createRecord(index))
+  );
+}
+
+test("the index of 1,200 lessons at the size limits is within Android's row limit", async () => {
+  const { storage } = await syncLessons(createLessonAtLimits);
+  const indexBytes = Math.max(...getRowSizes(storage));
+
+  expect(indexBytes).toBeGreaterThan(LESSON_COUNT * 1200);
+  expect(indexBytes).toBeLessThan(ANDROID_MAX_ROW_BYTES);
 });
 
-test("every row of 1,200 lessons is within Android's row limit", () => {
+test("every row of 1,200 lessons is within Android's row limit", async () => {
+  const services = await syncLessons(createLargeLesson);
+
   expect(getVisibleLessonIds()).toHaveLength(LESSON_COUNT);
   expect(Math.max(...getRowSizes(services.storage))).toBeLessThan(ANDROID_MAX_ROW_BYTES);
 });
 
 test('the database holds both revisions while a sync replaces all 1,200 lessons', async () => {
+  const services = await syncLessons(createLargeLesson);
   getVisibleLessonIds().forEach(id => services.contentApi.updateLesson(id, { order: 2 }));
   let peakBytes;
 
