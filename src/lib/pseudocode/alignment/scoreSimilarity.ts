@@ -10,6 +10,8 @@ const TERM_WEIGHTS: Record<TermKind, number> = {
   function: 2,
   constant: 2,
   operator: 1,
+  // Used only in `conflictingTerms`.
+  comparison: 0,
 };
 
 interface ScoringRule {
@@ -17,19 +19,36 @@ interface ScoringRule {
   kindWeight: number;
   /** Two statements differ if both have terms of one of these kinds and share none of them. */
   decisiveTerms: TermKind[];
+  /** Two statements also differ if, for one of these kinds, each has a term that the other lacks. */
+  conflictingTerms?: TermKind[];
 }
 
 /** Kinds without a rule of their own, such as `break` and `seek`, are rare enough to match on. */
 const DEFAULT_RULE: ScoringRule = { kindWeight: 12, decisiveTerms: [] };
 
 const SCORING_RULES: Partial<Record<OutlineKind, ScoringRule>> = {
-  assignment: { kindWeight: 4, decisiveTerms: ['text'] },
+  assignment: { kindWeight: 4, decisiveTerms: ['text'], conflictingTerms: ['constant'] },
   call: { kindWeight: 0, decisiveTerms: ['variable', 'text', 'function'] },
-  condition: { kindWeight: 0, decisiveTerms: ['variable', 'text'] },
+  condition: {
+    kindWeight: 0,
+    decisiveTerms: ['variable', 'text'],
+    conflictingTerms: ['constant', 'comparison'],
+  },
   loop: { kindWeight: 1, decisiveTerms: ['variable'] },
   output: { kindWeight: 0, decisiveTerms: ['variable', 'text'] },
-  return: { kindWeight: 0, decisiveTerms: ['variable', 'text'] },
+  return: {
+    kindWeight: 0,
+    decisiveTerms: ['variable', 'text'],
+    conflictingTerms: ['constant', 'operator'],
+  },
 };
+
+/** True for `total ← 0` and `total = sum(items)`, which does the work of the loop that follows. */
+function isInitializerOf(first: OutlineStatement, second: OutlineStatement): boolean {
+  const isInitialValue = first.terms.constant.length > 0 && first.terms.function.length === 0;
+  const isCallResult = second.terms.constant.length === 0 && second.terms.function.length > 0;
+  return first.kind === 'assignment' && isInitialValue && isCallResult;
+}
 
 /**
  * The weighted share of terms that two statements have in common (their Dice coefficient), as an
@@ -37,8 +56,9 @@ const SCORING_RULES: Partial<Record<OutlineKind, ScoringRule>> = {
  */
 export function scoreSimilarity(first: OutlineStatement, second: OutlineStatement): number {
   if (first.kind !== second.kind || first.target !== second.target) return 0;
+  if (isInitializerOf(first, second) || isInitializerOf(second, first)) return 0;
 
-  const { kindWeight, decisiveTerms } = SCORING_RULES[first.kind] ?? DEFAULT_RULE;
+  const { kindWeight, decisiveTerms, conflictingTerms } = SCORING_RULES[first.kind] ?? DEFAULT_RULE;
   let sharedWeight = kindWeight;
   let meanWeight = kindWeight;
   for (const kind of TERM_KINDS) {
@@ -47,6 +67,8 @@ export function scoreSimilarity(first: OutlineStatement, second: OutlineStatemen
     const sharedCount = firstTerms.filter(term => secondTerms.includes(term)).length;
     const isDisjoint = sharedCount === 0 && firstTerms.length > 0 && secondTerms.length > 0;
     if (isDisjoint && decisiveTerms.includes(kind)) return 0;
+    const hasConflict = sharedCount < firstTerms.length && sharedCount < secondTerms.length;
+    if (hasConflict && conflictingTerms?.includes(kind)) return 0;
     sharedWeight += TERM_WEIGHTS[kind] * sharedCount;
     meanWeight += (TERM_WEIGHTS[kind] * (firstTerms.length + secondTerms.length)) / 2;
   }

@@ -1,7 +1,14 @@
 import type { Token } from '../../syntax/token';
 import { tokenizePython } from '../../syntax/tokenizePython';
 
-export const TERM_KINDS = ['variable', 'text', 'function', 'constant', 'operator'] as const;
+export const TERM_KINDS = [
+  'variable',
+  'text',
+  'function',
+  'constant',
+  'operator',
+  'comparison',
+] as const;
 export type TermKind = (typeof TERM_KINDS)[number];
 
 /** What a statement mentions, in order of first use, spelled the same for both languages. */
@@ -30,6 +37,9 @@ const OPERATORS = indexSynonyms([
   '<', '>', '<= ≤', '>= ≥', '!= ≠ <> not', 'and', 'or',
 ]);
 
+/** A comparison and its negation are the same test, with the branches exchanged. */
+const COMPARISONS = indexSynonyms(['== = != ≠ <> is', '< >= ≥', '> <= ≤', 'in']);
+
 const FUNCTIONS = indexSynonyms([
   'len length',
   'str string',
@@ -50,7 +60,14 @@ export function normalizeName(name: string): string {
 }
 
 export function extractTerms(tokens: Token[]): Terms {
-  const terms: Terms = { variable: [], text: [], function: [], constant: [], operator: [] };
+  const terms: Terms = {
+    variable: [],
+    text: [],
+    function: [],
+    constant: [],
+    operator: [],
+    comparison: [],
+  };
   addTokenTerms(terms, tokens);
   return terms;
 }
@@ -65,13 +82,14 @@ function addTokenTerms(terms: Terms, tokens: Token[]): void {
     if (QUALIFIERS.has(text) && tokens[index + 1]?.text === '.') return;
 
     const name = normalizeName(text);
-    const constant = kind === 'number' ? name : CONSTANTS.get(text);
+    const constant = kind === 'number' ? String(Number(name)) : CONSTANTS.get(text);
     const isFunction = kind === 'function' || text === 'del';
     if (constant) addTerm(terms.constant, constant);
     else if (kind === 'string') addStringTerms(terms, text);
     else if (isFunction) addTerm(terms.function, FUNCTIONS.get(name) ?? name);
     else if (kind === 'identifier') addTerm(terms.variable, name);
     else addTerm(terms.operator, OPERATORS.get(name));
+    addTerm(terms.comparison, COMPARISONS.get(name));
   });
 }
 
