@@ -40,7 +40,7 @@ function executeProgram(context: Context, { statements }: Program): void {
     const message = 'There is nothing to run. Add a line that calls an algorithm.';
     throw new ProgramError('syntax', message, algorithm?.definition.lineNumber ?? 1);
   }
-  executeFrame(context, createFrame(context, algorithm, []));
+  executeFrame(context, createFrame(context, algorithm, [], []));
 }
 
 /** Makes an error during execution the last step, so that the stepper shows its line and state. */

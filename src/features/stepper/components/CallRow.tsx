@@ -28,7 +28,7 @@ export function CallRow({ call, status, isActive }: Props) {
           <Text variant="codeSmall" color="codeFunction">
             {call.name}
           </Text>
-          ({call.args.map(({ value }) => summarizeValue(value)).join(', ')})
+          ({call.argumentsText})
         </Text>
         {returnValue === undefined ? (
           <Text variant="caption" color={isActive ? 'accentText' : 'textMuted'}>

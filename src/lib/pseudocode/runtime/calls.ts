@@ -1,7 +1,9 @@
+import { formatCount } from '../../format/formatCount';
 import { Arguments } from '../builtins/Arguments';
 import { BUILTINS } from '../builtins/builtins';
-import { formatCount, throwRuntimeError } from '../errors';
+import { throwRuntimeError } from '../errors';
 import { checkLimit, LIMITS } from '../limits';
+import type { Expression, ExpressionOf } from '../parser/ast';
 import type { Callable, Context } from './context';
 import type { Binding, Frame, RuntimeValue } from './objects';
 import { writeVariable } from './variables';
@@ -23,6 +25,7 @@ function bindArguments(calleeName: string, names: string[], values: RuntimeValue
 export function createFrame(
   { recorder, memory }: Context,
   { definition, localNames }: Callable,
+  argumentExpressions: readonly Expression[],
   values: RuntimeValue[]
 ): Frame {
   const depth = recorder.frame ? recorder.frame.depth + 1 : 0;
@@ -32,6 +35,7 @@ export function createFrame(
     definition,
     localNames,
     args: bindArguments(definition.name, definition.parameters, values),
+    argumentExpressions,
     variables: memory.createStore<Binding>([]),
     indexByName: new Map(),
     caller: recorder.frame,
@@ -60,10 +64,14 @@ export function executeFrame(context: Context, frame: Frame): RuntimeValue {
   return frame.returnValue ?? null;
 }
 
-export function callFunction(context: Context, name: string, values: RuntimeValue[]): RuntimeValue {
+export function callFunction(
+  context: Context,
+  { name, args }: ExpressionOf<'call'>,
+  values: RuntimeValue[]
+): RuntimeValue {
   const callable = context.callables.get(name);
   if (callable) {
-    const callee = createFrame(context, callable, values);
+    const callee = createFrame(context, callable, args, values);
     context.recorder.recordStep({ kind: 'call', callee });
     return executeFrame(context, callee);
   }

@@ -73,7 +73,7 @@ function computeValue(
     case 'comparison':
       return evaluateComparison(context, node);
     case 'call':
-      return callFunction(context, node.name, evaluateAll(context, node.args));
+      return callFunction(context, node, evaluateAll(context, node.args));
     case 'field':
       return readField(memory, evaluateExpression(context, node.object), node.name);
     case 'logical': {

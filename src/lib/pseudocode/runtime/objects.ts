@@ -1,4 +1,4 @@
-import type { Definition, FileMode, Scalar } from '../parser/ast';
+import type { Definition, Expression, FileMode, Scalar } from '../parser/ast';
 import type { TrackedArray } from '../trace/TrackedArray';
 
 // Each runtime object is also a `Value` with its current contents. Changes go through `store`.
@@ -60,6 +60,8 @@ export interface Frame extends Scope {
   definition: Definition;
   localNames: ReadonlySet<string>;
   args: readonly Binding[];
+  /** As written on the calling line. */
+  argumentExpressions: readonly Expression[];
   caller: Frame | null;
   /** 0 for a call from the top level. */
   depth: number;

@@ -1,12 +1,8 @@
 import type { Frame } from '../runtime/objects';
 import type { NamedValue, Value } from '../values/value';
+import { formatArguments, getArguments } from './formatArguments';
 import { Snapshot } from './Snapshot';
 import type { Run } from './step';
-
-export function getArguments(frame: Frame): NamedValue[] {
-  const snapshot = new Snapshot(frame.startStepIndex);
-  return frame.args.map(argument => snapshot.getNamedValue(argument));
-}
 
 /** One call of a definition. Its values are rebuilt when read, so a long list is cheap. */
 export class Call {
@@ -31,6 +27,11 @@ export class Call {
   /** As they were when the call began. */
   get args(): NamedValue[] {
     return getArguments(this.frame);
+  }
+
+  /** The text between the call's parentheses, with large collections by name. */
+  get argumentsText(): string {
+    return formatArguments(this.frame);
   }
 
   /** As it was when the call ended; undefined if the call returned no value. */

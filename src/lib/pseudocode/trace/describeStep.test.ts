@@ -10,6 +10,8 @@ function listSentences(source) {
 }
 
 const DOUBLE = 'FUNCTION Double(n)\nRETURN 2 * n\nEND\nIF items[i] < Double(3) THEN\nEND';
+const VISIT = 'PROCEDURE Visit(graph, node, visited)\nEND';
+const VISIT_MAP = `${VISIT}\nroads ← {"A": ["C"], "C": []}\nVisit(roads, "C", {"A"})`;
 
 test.each([
   ['Is `5 > 4`? true', 'IF items[i] > items[i + 1] THEN\nEND'],
@@ -28,6 +30,10 @@ test.each([
   ['No more values for `x`, so the loop ends', 'FOR EACH x IN items\nEND'],
   ['Call `Double(3)`', DOUBLE],
   ['Start `Double` with `n = 3`', DOUBLE],
+  ["Call `Visit(roads, 'C', visited)`", VISIT_MAP],
+  ["Start `Visit` with `graph, node = 'C', visited`", VISIT_MAP],
+  ['Call `Visit(graph, 1, [1, 5, 4])`', `${VISIT}\nVisit([0] * 99, i, items)`],
+  ['Call `Visit(graph, 1, [1, 5, 4, 1, 5, 4])`', `${VISIT}\nVisit([0] * 10, i, items * 2)`],
   ['Return `6`', DOUBLE],
   ['Is `5 < 6`? true', DOUBLE],
   ['Append `2` to `items`', 'APPEND(items, i + 1)'],

@@ -1,5 +1,6 @@
 import type { FileStatement } from '../parser/ast';
 import { truncateText } from '../values/formatValue';
+import { formatArguments, formatParameters, MAX_CODE_LENGTH } from './formatArguments';
 import { getStep, type Run, type StepEvent } from './step';
 import { StepFormatter } from './StepFormatter';
 
@@ -19,7 +20,6 @@ type Sentence = [template: string, ...codeTexts: string[]];
 
 type EventOf<Kind extends StepEvent['kind']> = StepEvent & { kind: Kind };
 
-const MAX_CODE_LENGTH = 56;
 const MAX_ERROR_LENGTH = 140;
 
 const KEYWORD_SENTENCES = {
@@ -53,21 +53,6 @@ const FILE_TEMPLATES: Record<FileStatement['kind'], string> = {
   getRecord: 'Read {1} from {0}',
   putRecord: 'Write {1} to {0}',
 };
-
-function describeCall(
-  { kind, callee }: EventOf<'call' | 'enter'>,
-  formatter: StepFormatter
-): Sentence {
-  const { name } = callee.definition;
-  const argumentsText = callee.args
-    .map(
-      argument =>
-        (kind === 'enter' ? `${argument.name} = ` : '') + formatter.formatValue(argument.value)
-    )
-    .join(', ');
-  if (kind === 'call') return ['Call {0}', `${name}(${argumentsText})`];
-  return [argumentsText ? 'Start {0} with {1}' : 'Start {0}', name, argumentsText];
-}
 
 function describeBuiltin({ call, result }: EventOf<'builtin'>, formatter: StepFormatter): Sentence {
   const argumentTexts = call.args.map((argument, index) =>
@@ -110,8 +95,11 @@ function describeEvent(
       return ['Is {0}?', `${subject} = ${values}`];
     }
     case 'call':
-    case 'enter':
-      return describeCall(event, formatter);
+      return ['Call {0}', `${event.callee.definition.name}(${formatArguments(event.callee)})`];
+    case 'enter': {
+      const template = event.callee.args.length > 0 ? 'Start {0} with {1}' : 'Start {0}';
+      return [template, event.callee.definition.name, formatParameters(event.callee)];
+    }
     case 'builtin':
       return describeBuiltin(event, formatter);
     case 'return':

@@ -74,9 +74,17 @@ describe('listCalls', () => {
     ]);
   });
 
-  test('shows values as they were when passed and returned', () => {
-    const [{ args, returnValue }] = listCalls(run);
-    expect([formatVariables(args), formatValue(returnValue)]).toEqual(['items=[] n=1', '[1]']);
+  test('shows the arguments as they were when passed', () => {
+    expect(formatVariables(listCalls(run)[0].args)).toBe('items=[] n=1');
+  });
+
+  test('shows the return value as it was when returned', () => {
+    expect(formatValue(listCalls(run)[0].returnValue)).toBe('[1]');
+  });
+
+  test('labels a large collection by its variable', () => {
+    const [call] = listCalls(runProgram('PROCEDURE P(items, n)\nEND\na ← [0] * 99\nP(a, 2)'));
+    expect(call.argumentsText).toBe('a, 2');
   });
 
   test('a call in which the run failed has no end', () => {

@@ -2,7 +2,6 @@ import type { Definition, FileMode } from '../parser/ast';
 import type { Frame, RuntimeFile } from '../runtime/objects';
 import { formatValue } from '../values/formatValue';
 import type { NamedValue } from '../values/value';
-import { getArguments } from './calls';
 import { Snapshot } from './Snapshot';
 import { getStep, type Run } from './step';
 
@@ -11,8 +10,6 @@ export interface FrameState {
   readonly id: number;
   readonly name: string;
   readonly definition: Definition;
-  /** The arguments as they were when the call began. */
-  readonly args: readonly NamedValue[];
   /** Parameters, then other local variables in order of first assignment. */
   readonly variables: readonly NamedValue[];
 }
@@ -43,9 +40,6 @@ function getFrameState(snapshot: Snapshot, frame: Frame): FrameState {
     id: frame.id,
     name: frame.definition.name,
     definition: frame.definition,
-    get args() {
-      return getArguments(frame);
-    },
     get variables() {
       return loadVariables();
     },
