@@ -7,13 +7,14 @@ test('only DATABASE_URL is required', () => {
   expect(parseConfig({ DATABASE_URL })).toMatchObject({ DATABASE_URL, PORT: 4000 });
 });
 
-test('whitespace is ignored and a blank variable counts as unset', () => {
-  const environment = { DATABASE_URL, PORT: ' ', TRUSTED_PROXIES: ' 192.0.2.0/24 , ::1\r' };
+test('a blank variable counts as unset', () => {
+  expect(parseConfig({ DATABASE_URL, PORT: ' ' }).PORT).toBe(4000);
+});
 
-  expect(parseConfig(environment)).toMatchObject({
-    PORT: 4000,
-    TRUSTED_PROXIES: ['192.0.2.0/24', '::1'],
-  });
+test('whitespace around a value is ignored', () => {
+  const config = parseConfig({ DATABASE_URL, TRUSTED_PROXIES: ' 192.0.2.0/24 , ::1\r' });
+
+  expect(config.TRUSTED_PROXIES).toEqual(['192.0.2.0/24', '::1']);
 });
 
 test.each([
