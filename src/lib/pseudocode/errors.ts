@@ -17,7 +17,3 @@ export class ProgramError {
 export function throwRuntimeError(message: string): never {
   throw new ProgramError('runtime', message);
 }
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}

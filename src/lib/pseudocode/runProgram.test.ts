@@ -17,9 +17,12 @@ describe('INPUT', () => {
   });
 });
 
-test('a failed run keeps its output and ends with a step on the failing line', () => {
-  const { status, output, steps } = runProgram('OUTPUT 1\nOUTPUT 1 / 0');
-  expect([status, output, steps.at(-1).lineNumber]).toEqual(['failed', '1\n', 2]);
+test('a failed run keeps its output', () => {
+  expect(runProgram('OUTPUT 1\nOUTPUT 1 / 0')).toMatchObject({ status: 'failed', output: '1\n' });
+});
+
+test('a failed run ends with a step on the failing line', () => {
+  expect(runProgram('OUTPUT 1\nOUTPUT 1 / 0').steps.at(-1).lineNumber).toBe(2);
 });
 
 function expectResultOrError(source) {
@@ -84,4 +87,16 @@ test('a built-in with any arguments gives a result or an error', () => {
     expectResultOrError(`${name}(${args})`)
   );
   fc.assert(property, { seed: 1, numRuns: 3000 });
+});
+
+test('an en dash subtracts', () => {
+  expect(runProgram('OUTPUT 5 – 1').output).toBe('4\n');
+});
+
+test.each([
+  ['PRINT "a"', '“PRINT” is not a keyword.'],
+  ['if x THEN\nENDIF', 'Write IF in capital letters.'],
+  ['IF x THEN\nEndIf', 'Write ENDIF in capital letters.'],
+])('%j fails with: %s', (source, expectedMessage) => {
+  expect(runProgram(source).error.message).toBe(expectedMessage);
 });

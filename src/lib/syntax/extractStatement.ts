@@ -1,12 +1,4 @@
-import type { Token } from '@/lib/syntax/token';
-
-function countOpenBrackets(tokens: readonly Token[]): number {
-  const punctuation = tokens
-    .filter(({ kind }) => kind === 'punctuation')
-    .map(({ text }) => text)
-    .join('');
-  return punctuation.split(/[([{]/).length - punctuation.split(/[)\]}]/).length;
-}
+import { getBracketDepthChange, type Token } from './token';
 
 function removeIndentation(tokens: readonly Token[], width: number): Token[] {
   return tokens.map((token, tokenIndex) =>
@@ -22,11 +14,11 @@ export function extractStatement(lines: readonly Token[][], lineNumber: number):
   const indentationWidth = firstToken?.kind === 'whitespace' ? firstToken.text.length : 0;
 
   const statementLines: Token[][] = [];
-  let openBracketCount = 0;
+  let bracketDepth = 0;
   for (const tokens of lines.slice(lineNumber - 1)) {
     statementLines.push(removeIndentation(tokens, indentationWidth));
-    openBracketCount += countOpenBrackets(tokens);
-    if (openBracketCount <= 0) break;
+    for (const token of tokens) bracketDepth += getBracketDepthChange(token);
+    if (bracketDepth <= 0) break;
   }
   return statementLines;
 }

@@ -14,3 +14,12 @@ export interface Token {
   kind: TokenKind;
   text: string;
 }
+
+export const LINE_BREAK = /\r\n?|\n/;
+
+/** 1 for an opening bracket, -1 for a closing one and 0 for any other token. */
+export function getBracketDepthChange({ kind, text }: Token): number {
+  if (kind !== 'punctuation') return 0;
+  if ('([{'.includes(text)) return 1;
+  return ')]}'.includes(text) ? -1 : 0;
+}

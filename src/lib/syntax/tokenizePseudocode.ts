@@ -1,6 +1,6 @@
 import type { Token, TokenKind } from './token';
 
-const KEYWORDS = new Set(
+export const KEYWORDS = new Set(
   `ALGORITHM FUNCTION PROCEDURE BEGIN END ENDALGORITHM ENDFUNCTION ENDPROCEDURE RETURN GLOBAL CALL
   RECORD NEW SWAP IF THEN ELSE ENDIF CASE OF WHEN OTHERWISE ENDCASE FOR EACH TO STEP DO ENDFOR NEXT
   WHILE ENDWHILE REPEAT UNTIL BREAK CONTINUE TRY EXCEPT ENDTRY RAISE INPUT OUTPUT
@@ -30,7 +30,7 @@ const TOKEN_RULES: readonly TokenRule[] = [
   { kind: 'identifier', pattern: new RegExp(`[${LETTERS}][${LETTERS}\\d]*`, 'y') },
   { kind: 'number', pattern: /(?:\d+(?:\.\d+)?|\.\d+)(?:[eE][+-]?\d+)?/y },
   { kind: 'comment', pattern: /\/\/[^\r\n]*/y },
-  { kind: 'operator', pattern: /<[-=>]|[:>!=]=|[-−+*/^%=≠<≤>≥←]/y },
+  { kind: 'operator', pattern: /<[-=>]|[:>!=]=|[-−–+*/^%=≠<≤>≥←]/y },
   { kind: 'punctuation', pattern: /[.:]|[\uD800-\uDBFF][\uDC00-\uDFFF]/y },
   // The apostrophe of prose such as "the node's parent" opens no string.
   { kind: 'punctuation', pattern: /\b['’](?=[st]\s)/y },

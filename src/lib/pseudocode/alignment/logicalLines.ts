@@ -1,16 +1,10 @@
-import type { Token } from '../../syntax/token';
-import { LINE_BREAK } from '../parser/TokenStream';
+import { getBracketDepthChange, LINE_BREAK, type Token } from '../../syntax/token';
 
 /** A statement's tokens, without whitespace and comments, however many lines it spans. */
 export interface LogicalLine {
   lineNumber: number;
   indentation: number;
   tokens: Token[];
-}
-
-function getDepthChange({ kind, text }: Token): number {
-  if (kind !== 'punctuation') return 0;
-  return Number('([{'.includes(text)) - Number(')]}'.includes(text));
 }
 
 export function splitLogicalLines(tokens: Token[]): LogicalLine[] {
@@ -33,7 +27,7 @@ export function splitLogicalLines(tokens: Token[]): LogicalLine[] {
         lines.push(currentLine);
       }
       currentLine.tokens.push(token);
-      bracketDepth += getDepthChange(token);
+      bracketDepth += getBracketDepthChange(token);
       if (token.kind === 'string') lineNumber += token.text.split(LINE_BREAK).length - 1;
     }
   });
@@ -46,7 +40,7 @@ export function splitTokens(tokens: Token[], separators: readonly string[]): Tok
   const groups = [currentGroup];
   let bracketDepth = 0;
   for (const token of tokens) {
-    bracketDepth += getDepthChange(token);
+    bracketDepth += getBracketDepthChange(token);
     if (bracketDepth === 0 && separators.includes(token.text)) {
       currentGroup = [];
       groups.push(currentGroup);

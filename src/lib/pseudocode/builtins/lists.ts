@@ -3,11 +3,6 @@ import { insertListItem, removeListItem, requireIndex } from '../runtime/sequenc
 import type { BuiltinTable } from './Arguments';
 
 export const LIST_BUILTINS: BuiltinTable = {
-  LIST: {
-    arity: 0,
-    maxArity: 1,
-    run: (args, memory) => memory.createList(args.hasValue(0) ? args.getItems(0).slice() : []),
-  },
   APPEND: {
     arity: 2,
     run: (args, memory) => insertListItem(memory, args.getObject(0, 'list'), args.getValue(1)),

@@ -1,4 +1,4 @@
-import type { TokenKind } from '../../syntax/token';
+import { getBracketDepthChange, LINE_BREAK, type TokenKind } from '../../syntax/token';
 import { tokenizePseudocode } from '../../syntax/tokenizePseudocode';
 import { ProgramError } from '../errors';
 import { checkLimit, LIMITS } from '../limits';
@@ -9,8 +9,6 @@ export interface ParserToken {
   lineNumber: number;
 }
 
-export const LINE_BREAK = /\r\n?|\n/;
-
 // `<-` is absent: whether it assigns or compares depends on its position.
 const CANONICAL_OPERATORS: Partial<Record<string, string>> = {
   ':=': '←',
@@ -19,6 +17,8 @@ const CANONICAL_OPERATORS: Partial<Record<string, string>> = {
   '!=': '≠',
   '<>': '≠',
   '−': '-',
+  // Word processors replace a hyphen between spaces with an en dash.
+  '–': '-',
 };
 
 /** Drops comments and whitespace, and ends each logical line with one `lineEnd` token. */
@@ -27,7 +27,8 @@ function readParserTokens(source: string): ParserToken[] {
   let lineNumber = 1;
   let bracketDepth = 0;
   let isLineEmpty = true;
-  for (const { kind, text } of tokenizePseudocode(`${source}\n`)) {
+  for (const token of tokenizePseudocode(`${source}\n`)) {
+    const { kind, text } = token;
     if (kind === 'comment' || text === ' ') continue;
     if (kind === 'whitespace') {
       const lineBreakCount = text.split(LINE_BREAK).length - 1;
@@ -38,8 +39,7 @@ function readParserTokens(source: string): ParserToken[] {
       lineNumber += lineBreakCount;
       continue;
     }
-    if (kind === 'punctuation' && '([{'.includes(text)) bracketDepth += 1;
-    if (kind === 'punctuation' && ')]}'.includes(text)) bracketDepth -= 1;
+    bracketDepth += getBracketDepthChange(token);
     const canonicalText = kind === 'operator' ? (CANONICAL_OPERATORS[text] ?? text) : text;
     tokens.push({ kind, text: canonicalText, lineNumber });
     isLineEmpty = false;

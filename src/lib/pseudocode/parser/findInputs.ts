@@ -1,5 +1,5 @@
+import { LINE_BREAK } from '../../syntax/token';
 import type { Expression, InputDeclaration, Statement } from './ast';
-import { LINE_BREAK } from './TokenStream';
 import { getChildExpressions } from './walk';
 
 export interface TopLevelStatement {

@@ -1,4 +1,4 @@
-import { FILE_MODES } from '../../syntax/tokenizePseudocode';
+import { FILE_MODES, KEYWORDS } from '../../syntax/tokenizePseudocode';
 import type { Expression, Statement } from './ast';
 import {
   parseArguments,
@@ -24,7 +24,18 @@ export function expectAssignmentArrow(stream: TokenStream): void {
   if (!stream.accept('<-')) stream.expect('←');
 }
 
+/** A name followed by a word or a literal was meant as a keyword: `PRINT x`, `if x THEN`. */
+function rejectUnknownKeyword(stream: TokenStream): void {
+  const { text } = stream.peek();
+  const nextKind = stream.peek(1).kind;
+  if (nextKind === 'operator' || nextKind === 'punctuation') return;
+  const keyword = text.toUpperCase();
+  if (KEYWORDS.has(keyword)) stream.throwError(`Write ${keyword} in capital letters.`);
+  if (nextKind !== 'lineEnd') stream.throwError(`“${text.slice(0, 30)}” is not a keyword.`);
+}
+
 function parseAssignmentOrCall(stream: TokenStream): Statement {
+  rejectUnknownKeyword(stream);
   const { lineNumber } = stream.peek();
   const first = parsePostfix(stream);
   if (first.kind === 'call') return { kind: 'call', lineNumber, call: first };

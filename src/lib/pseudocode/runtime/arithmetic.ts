@@ -52,7 +52,7 @@ const REAL_OPERATIONS: Operations<number> = {
   },
 };
 
-export function applyToNumbers(
+function applyToNumbers(
   budget: Budget,
   operator: ArithmeticOperator,
   left: Numeric,

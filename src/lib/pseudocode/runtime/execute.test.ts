@@ -58,6 +58,11 @@ test.each([
     `${WRITE_FILE}; OPENFILE f FOR APPEND; WRITEFILE f, "b\\nc"; CLOSEFILE f; ${PRINT_FILE}`,
     "['1']; ['b']; ['c']",
   ],
+  [
+    'a line of a file ends at CR or CRLF',
+    `f ← "a.txt"; OPENFILE f FOR WRITE; WRITEFILE f, "a\\rb\\r\\nc\\r"; CLOSEFILE f; ${PRINT_FILE}`,
+    "['a']; ['b']; ['c']",
+  ],
   ['WRITE empties a file', `${WRITE_FILE}; ${WRITE_FILE}; ${PRINT_FILE}`, "['1']"],
   [
     'a random file stores copies, and NULL in its gaps',

@@ -1,3 +1,4 @@
+import { LINE_BREAK } from '../../syntax/token';
 import { throwRuntimeError } from '../errors';
 import { checkLimit, LIMITS } from '../limits';
 import type { FileMode, FileStatement } from '../parser/ast';
@@ -71,7 +72,8 @@ function transferValue(
       return { position: position + 1, value: stored };
     case 'writeFile': {
       const text = memory.budget.countString(convertToText(value));
-      for (const line of text.split('\n')) memory.insertIntoStore(contents, line);
+      const lines = `${text}\n`.split(LINE_BREAK).slice(0, -1);
+      for (const line of lines) memory.insertIntoStore(contents, line);
       return { position: contents.items.length, value };
     }
     case 'seek': {

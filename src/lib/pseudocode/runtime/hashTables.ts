@@ -7,13 +7,13 @@ import type { Memory } from './Memory';
 import type { HashKey, RuntimeMap, RuntimeSet, RuntimeValue } from './objects';
 
 // Starts every encoded key, so that ordinary strings can be their own keys.
-const ENCODING_MARK = '\0';
+const ENCODED_KEY_PREFIX = '\0';
 
 function getNumberKey(value: bigint | number | boolean): HashKey {
   const real = Number(value);
   const isLargeInteger =
     !Number.isSafeInteger(real) && (typeof value === 'bigint' || Number.isInteger(real));
-  return isLargeInteger ? `${ENCODING_MARK}i${BigInt(value).toString(16)}` : real;
+  return isLargeInteger ? `${ENCODED_KEY_PREFIX}i${BigInt(value).toString(16)}` : real;
 }
 
 function encodeKey(budget: Budget, value: RuntimeValue, depth: number): HashKey {
@@ -21,7 +21,7 @@ function encodeKey(budget: Budget, value: RuntimeValue, depth: number): HashKey 
   if (value === null) return null;
   if (typeof value === 'string') {
     budget.countScan(value.length);
-    return value.startsWith(ENCODING_MARK) ? `${ENCODING_MARK}s${value}` : value;
+    return value.startsWith(ENCODED_KEY_PREFIX) ? `${ENCODED_KEY_PREFIX}s${value}` : value;
   }
   if (value.kind !== 'tuple') {
     throwRuntimeError(
@@ -29,7 +29,7 @@ function encodeKey(budget: Budget, value: RuntimeValue, depth: number): HashKey 
     );
   }
   checkLimit(LIMITS.valueDepth, depth);
-  let key = `${ENCODING_MARK}t`;
+  let key = `${ENCODED_KEY_PREFIX}t`;
   for (const item of value.items) {
     const itemKey = getHashKey(budget, item, depth + 1);
     key += typeof itemKey === 'string' ? `${itemKey.length}:${itemKey}` : `${itemKey},`;

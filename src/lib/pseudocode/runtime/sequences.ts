@@ -1,4 +1,5 @@
-import { formatCount, throwRuntimeError } from '../errors';
+import { formatCount } from '../../format/formatCount';
+import { throwRuntimeError } from '../errors';
 import { describeValue, formatBriefly } from '../values/formatValue';
 import { isObjectValue } from '../values/value';
 import type { Memory } from './Memory';
