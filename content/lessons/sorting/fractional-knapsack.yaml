@@ -14,11 +14,11 @@ algorithm: |
       IF weight ≤ 0 THEN
         RAISE "Weights must be above 0"
       ENDIF
-      APPEND(ranked, (value / weight, name, weight))
+      APPEND(ranked, (value / weight, name, weight, value))
     ENDFOR
     ranked ← REVERSED(SORTED(ranked))
     total ← 0.0
-    FOR EACH ratio, name, weight IN ranked DO
+    FOR EACH ratio, name, weight, value IN ranked DO
       IF capacity ≤ 0 OR ratio ≤ 0 THEN
         BREAK
       ENDIF
@@ -50,10 +50,10 @@ python: |
       for name, weight, value in items:
           if weight <= 0:
               raise ValueError("Weights must be above 0")
-          ranked.append((value / weight, name, weight))
+          ranked.append((value / weight, name, weight, value))
       ranked.sort(reverse=True)
       total = 0.0
-      for ratio, name, weight in ranked:
+      for ratio, name, weight, value in ranked:
           if capacity <= 0 or ratio <= 0:
               break
           amount = min(weight, capacity)
