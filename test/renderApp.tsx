@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { dismissToast } from '@/components/ui/toastStore';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
 import { useCategoryFilterStore } from '@/features/category/categoryFilterStore';
-import { clearSearchFilters } from '@/features/search/searchFilterStore';
+import { resetSearch } from '@/features/search/searchStore';
 import type { CategoryRecord, LessonRecord } from '@/lib/api/contentApi';
 import { createFakeApi, type FakeApi } from '../dev/fakeApi';
 import { FakeVideoPlayer } from '../dev/FakeVideoPlayer';
@@ -53,7 +53,7 @@ export function installApp({
       if (isRunning) screen.unmount();
       isRunning = true;
       dismissToast();
-      clearSearchFilters();
+      resetSearch();
       useCategoryFilterStore.setState(useCategoryFilterStore.getInitialState());
       renderRouter('./src/app', { initialUrl, wrapper: ServicesWrapper });
       await advanceTime();

@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, RefreshControl } from 'react-native';
 
@@ -31,7 +32,7 @@ export async function typeText(fieldLabel: string, text: string): Promise<void> 
 }
 
 export async function moveSlider(label: string, value: number): Promise<void> {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  fireEvent(screen.getByLabelText(label).findByType(Slider), 'valueChange', value);
   await advanceTime();
 }
 

@@ -66,6 +66,8 @@ export function CodeListing({
               key={lineIndex}
               tokens={tokens}
               fontSize={fontSize}
+              // Without a role, a Text with `onPress` is announced as a link.
+              accessibilityRole="text"
               onPress={
                 onPressLine && tokens.length > 0 ? () => onPressLine(lineIndex + 1) : undefined
               }

@@ -18,10 +18,7 @@ export function Banner({ message, icon, tone, action, style }: Props) {
   const { colors } = useTheme();
   const { background, foreground } = TONE_COLORS[tone];
   return (
-    <View
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
-    >
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={16} color={foreground} />
       <Text variant="smallStrong" color={foreground} style={styles.message}>
         {message}

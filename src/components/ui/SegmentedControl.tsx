@@ -6,6 +6,7 @@ import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { Icon, type IconName } from './Icon';
+import { TAB_LIST_ROLE } from './tabListRole';
 import { Text } from './Text';
 
 export interface Segment<Value> {
@@ -44,7 +45,7 @@ export function SegmentedControl<Value extends string>({
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >

@@ -99,3 +99,14 @@ it('never applies the system theme at launch when another theme is stored', asyn
     [COLORS.dark.background],
   ]);
 });
+
+it('names a full disk as the cause of a failed first download', async () => {
+  const app = installApp();
+  app.storage.faults.isDiskFull = true;
+
+  await app.launch();
+
+  expect(
+    screen.getByText("Couldn't load lessons. Free some space on your phone.")
+  ).toBeOnTheScreen();
+});

@@ -48,6 +48,7 @@ describe('offline banner', () => {
     '/category/sorting',
     '/path/exam-revision',
     '/lesson/bubble-sort',
+    '/stepper/bubble-sort',
   ])('shows on %s after a failed sync', async url => {
     const app = await renderApp();
     app.api.setErrorStatus(500);

@@ -35,6 +35,15 @@ describe('code font size', () => {
     expect(getPreview()).toHaveStyle({ fontSize: 20 });
   });
 
+  it('is adjustable with a screen reader', async () => {
+    await renderApp('/settings');
+    const slider = screen.getByRole('adjustable', { name: 'Code font size' });
+
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(slider).toHaveAccessibilityValue({ text: '15' });
+  });
+
   it('applies to lessons after a restart', async () => {
     const app = await renderApp('/settings');
     await moveSlider('Code font size', 18);
@@ -103,6 +112,15 @@ describe('Clear personal data', () => {
     const getPersonalKeys = await openConfirmation();
     await pressButton('Confirm');
     expect(getPersonalKeys()).toEqual([]);
+  });
+
+  it('empties the search field', async () => {
+    await openConfirmation();
+    await pressButton('Confirm');
+
+    await pressTab('Search');
+
+    expect(screen.getByLabelText('Search lessons')).toHaveDisplayValue('');
   });
 
   it('discards cached thumbnails', async () => {

@@ -24,7 +24,7 @@ describe('Edit input', () => {
     await typeText('name', 'Grace');
 
     await pressButton('Run');
-    await moveSlider('Step', 2);
+    await moveSlider('Step', 3);
 
     expect(screen.getByText('Output Grace [3, 1, 2]')).toBeOnTheScreen();
   });

@@ -22,13 +22,13 @@ it('steps forward', async () => {
 });
 
 it('steps back', async () => {
-  await moveSlider('Step', 3);
+  await moveSlider('Step', 4);
   await pressButton('Previous step');
   expectStepNumber(3);
 });
 
 it('restarts', async () => {
-  await moveSlider('Step', 3);
+  await moveSlider('Step', 4);
   await pressButton('Restart');
   expectStepNumber(1);
 });
@@ -61,7 +61,7 @@ it.each([
 });
 
 it('stops at the last step and plays again from the first', async () => {
-  await moveSlider('Step', 2);
+  await moveSlider('Step', 3);
   await pressButton('Play');
   await advanceTime(1000);
   expect(screen.getByText('Done')).toBeOnTheScreen();
@@ -72,19 +72,19 @@ it('stops at the last step and plays again from the first', async () => {
 });
 
 it('highlights the linked line in both panes', async () => {
-  await moveSlider('Step', 2);
+  await moveSlider('Step', 3);
 
   expect(screen.getByTestId('active-algorithm-line')).toHaveTextContent(/^3\s*IF a > b THEN$/);
   expect(screen.getByTestId('active-python-line')).toHaveTextContent(/^4\s*if a > b:$/);
 });
 
 it('describes the step with its values', async () => {
-  await moveSlider('Step', 2);
+  await moveSlider('Step', 3);
   expect(screen.getByTestId('step-caption')).toHaveTextContent('Is 5 > 4?True');
 });
 
 it('announces the step to screen readers', async () => {
-  await moveSlider('Step', 2);
+  await moveSlider('Step', 3);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Is 5 > 4? True');
 });
 

@@ -20,9 +20,12 @@ export interface TableColumn {
 
 /** The first and last rows, where values are usually at their shortest and longest. */
 function sampleRows(run: Run, stepIndexes: number[]): TraceRow[] {
-  const half = MAX_SAMPLED_ROW_COUNT / 2;
+  const halfSampleCount = MAX_SAMPLED_ROW_COUNT / 2;
   return stepIndexes
-    .filter((_, rowIndex) => rowIndex < half || rowIndex >= stepIndexes.length - half)
+    .filter(
+      (_, rowIndex) =>
+        rowIndex < halfSampleCount || rowIndex >= stepIndexes.length - halfSampleCount
+    )
     .map(stepIndex => getTraceRow(run, stepIndex));
 }
 
@@ -52,15 +55,15 @@ export function createTableColumns(run: Run, { columns, stepIndexes }: TraceTabl
       return cell?.text ?? '';
     })
   );
-  const changing = variableColumns.filter(
+  const changingColumns = variableColumns.filter(
     ({ getCellText }) => new Set(rows.map(getCellText).filter(text => text !== '')).size > 1
   );
 
   return [
     createColumn('Line', row => String(row.lineNumber)),
-    ...changing.filter(column => column.length <= MAX_NARROW_COLUMN_LENGTH),
-    ...changing.filter(column => column.length > MAX_NARROW_COLUMN_LENGTH),
-    ...variableColumns.filter(column => !changing.includes(column)),
+    ...changingColumns.filter(column => column.length <= MAX_NARROW_COLUMN_LENGTH),
+    ...changingColumns.filter(column => column.length > MAX_NARROW_COLUMN_LENGTH),
+    ...variableColumns.filter(column => !changingColumns.includes(column)),
     ...(run.output === '' ? [] : [createColumn('Output', row => row.output ?? '')]),
   ];
 }

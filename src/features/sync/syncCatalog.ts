@@ -11,6 +11,7 @@ import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
 import { downloadUpdate, type CatalogUpdate } from './downloadUpdate';
 import { runWithTimeout } from './runWithTimeout';
+import { StorageWriteError } from './syncFailure';
 
 /** Covers all requests of one sync, including retries and checksum recovery. */
 export const SYNC_TIMEOUT_MS = 20_000;
@@ -72,6 +73,8 @@ export async function syncCatalog(options: SyncOptions): Promise<SyncResult> {
   const update = await runWithTimeout({ timeoutMs: SYNC_TIMEOUT_MS, signal }, async requestSignal =>
     downloadUpdate(contentApi, await readCatalogIndex(storage), requestSignal)
   );
-  await storeUpdate(update, options);
+  await storeUpdate(update, options).catch((cause: unknown) => {
+    throw new StorageWriteError(`Failed to store the catalog: ${String(cause)}`, { cause });
+  });
   return { isFullSync: update.isFullSync, lastSyncSuccessAt: update.index.lastSyncSuccessAt };
 }

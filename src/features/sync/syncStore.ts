@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { SyncOptions, SyncProgress, SyncResult } from './syncCatalog';
+import { getFailureCause, type SyncFailureCause } from './syncFailure';
 
 export type SyncStatus = 'idle' | 'syncing' | 'error';
 
@@ -8,6 +9,8 @@ interface SyncState {
   status: SyncStatus;
   /** The technical message of the last failure. It remains until a sync succeeds. */
   lastError: string | null;
+  /** Set and cleared together with `lastError`. */
+  failureCause: SyncFailureCause | null;
   /** In device time, as epoch milliseconds. */
   lastSyncSuccessAt: number | null;
   /** Null except while downloaded lessons are being stored. */
@@ -19,6 +22,7 @@ type SyncTask = (options: Pick<SyncOptions, 'signal' | 'onProgress'>) => Promise
 export const useSyncStore = create<SyncState>(() => ({
   status: 'idle',
   lastError: null,
+  failureCause: null,
   lastSyncSuccessAt: null,
   progress: null,
 }));
@@ -36,10 +40,10 @@ async function trackSyncStatus(task: SyncTask, signal: AbortSignal): Promise<boo
   try {
     const onProgress = (progress: SyncProgress) => useSyncStore.setState({ progress });
     const { lastSyncSuccessAt } = await task({ signal, onProgress });
-    finishSync({ status: 'idle', lastError: null, lastSyncSuccessAt });
+    finishSync({ status: 'idle', lastError: null, failureCause: null, lastSyncSuccessAt });
     return true;
   } catch (error) {
-    finishSync({ status: 'error', lastError: String(error) });
+    finishSync({ status: 'error', lastError: String(error), failureCause: getFailureCause(error) });
     return false;
   }
 }

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { BackButton } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MessageScreen } from '@/components/ui/MessageScreen';
-import { Screen } from '@/components/ui/Screen';
-import { TopBar } from '@/components/ui/TopBar';
+import { StackScreen } from '@/components/ui/StackScreen';
 import { BookmarkButton } from '@/features/bookmarks/components/BookmarkButton';
 import { useCatalog } from '@/features/catalog/catalogStore';
 import { CategoryTile } from '@/features/catalog/components/CategoryTile';
@@ -62,10 +60,7 @@ export function CategoryScreen() {
     );
 
   return (
-    <Screen>
-      <TopBar>
-        <BackButton />
-      </TopBar>
+    <StackScreen>
       <OfflineBanner />
       <LessonList
         lessons={lessons.filter(lesson => matchesDifficulty(lesson, filter))}
@@ -80,6 +75,6 @@ export function CategoryScreen() {
           />
         )}
       />
-    </Screen>
+    </StackScreen>
   );
 }

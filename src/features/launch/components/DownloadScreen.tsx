@@ -6,19 +6,22 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useStartSync } from '@/features/sync/hooks/useStartSync';
+import { SYNC_FAILURE_TEXTS } from '@/features/sync/syncFailure';
 import { useSyncStore } from '@/features/sync/syncStore';
 import { DownloadProgress } from './DownloadProgress';
 
 export function DownloadScreen() {
-  const hasFailed = useSyncStore(state => state.status === 'error');
+  const failureCause = useSyncStore(state =>
+    state.status === 'error' ? state.failureCause : null
+  );
   const startSync = useStartSync();
 
-  if (hasFailed) {
+  if (failureCause) {
     return (
       <Screen>
         <EmptyState
           icon="cloud-off"
-          title={"Couldn't load lessons.\nCheck your connection."}
+          title={`Couldn't load lessons.\n${SYNC_FAILURE_TEXTS[failureCause].advice}`}
           description="You only need to be online once. After that, every lesson works offline."
           action={{ label: 'Retry', icon: 'refresh-cw', onPress: startSync }}
         />

@@ -5,10 +5,12 @@ import { Card } from '@/components/ui/Card';
 import { CrossFadeLayer } from '@/components/ui/CrossFadeLayer';
 import { Separator } from '@/components/ui/Separator';
 import { useTheme } from '@/context/ThemeContext';
-import { LESSON_VIEWS } from '@/features/preferences/lessonViews';
+import { LESSON_VIEWS, VIEW_LANGUAGES } from '@/features/preferences/lessonViews';
 import { usePreference, type LessonView } from '@/features/preferences/preferencesStore';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { highlightLines } from '@/lib/syntax/highlightLines';
 import type { ViewAnalysis } from '../analyzeProgram';
+import { describeCounterpart } from '../describeCounterpart';
 import { CodePanelHeader } from './CodePanelHeader';
 import { CounterpartLine } from './CounterpartLine';
 import { OutputFooter } from './OutputFooter';
@@ -31,8 +33,8 @@ export function CodePanel({ lessonId, sources, analysis, view: activeView }: Pro
   >({});
   const lines = useMemo(
     () => ({
-      algorithm: highlightLines(sources.algorithm, 'pseudocode'),
-      python: highlightLines(sources.python, 'python'),
+      algorithm: highlightLines(sources.algorithm, VIEW_LANGUAGES.algorithm),
+      python: highlightLines(sources.python, VIEW_LANGUAGES.python),
     }),
     [sources]
   );
@@ -45,8 +47,16 @@ export function CodePanel({ lessonId, sources, analysis, view: activeView }: Pro
     );
   };
 
-  const renderView = (view: LessonView) => {
+  const getCounterpart = (view: LessonView) => {
+    if (selectedLineNumbers[view] === undefined) return undefined;
     const otherView = OTHER_VIEW[view];
+    return describeCounterpart(otherView, lines[otherView], selectedLineNumbers[otherView]);
+  };
+
+  useAnnouncement(getCounterpart(activeView)?.announcement);
+
+  const renderView = (view: LessonView) => {
+    const counterpart = getCounterpart(view);
     const outputPreview = analysis?.[view].outputPreview;
     return (
       <View testID={`${view}-view`}>
@@ -56,20 +66,14 @@ export function CodePanel({ lessonId, sources, analysis, view: activeView }: Pro
           selectedLineNumber={selectedLineNumbers[view]}
           onPressLine={analysis ? lineNumber => toggleLine(view, lineNumber) : undefined}
           annotation={
-            selectedLineNumbers[view] !== undefined && (
-              <CounterpartLine
-                view={otherView}
-                lines={lines[otherView]}
-                lineNumber={selectedLineNumbers[otherView]}
-                fontSize={fontSize}
-              />
-            )
+            counterpart && <CounterpartLine counterpart={counterpart} fontSize={fontSize} />
           }
         />
         {outputPreview && <OutputFooter preview={outputPreview} fontSize={fontSize} />}
       </View>
     );
   };
+  // Built apart from `activeView`, so that a switch of view re-renders neither listing.
   const contents = { algorithm: renderView('algorithm'), python: renderView('python') };
 
   return (

@@ -3,23 +3,16 @@ import { CodeLine } from '@/components/code/CodeLine';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
-import type { LessonView } from '@/features/preferences/preferencesStore';
-import { extractStatement } from '@/lib/syntax/extractStatement';
-import type { Token } from '@/lib/syntax/token';
-
-const LANGUAGE_NAMES: Record<LessonView, string> = { algorithm: 'pseudocode', python: 'Python' };
+import type { Counterpart } from '../describeCounterpart';
 
 interface Props {
-  /** The view that holds the counterpart. */
-  view: LessonView;
-  lines: readonly Token[][];
-  /** Undefined if the selected line has no link. */
-  lineNumber: number | undefined;
+  counterpart: Counterpart;
   fontSize: number;
 }
 
-export function CounterpartLine({ view, lines, lineNumber, fontSize }: Props) {
+export function CounterpartLine({ counterpart, fontSize }: Props) {
   const { colors } = useTheme();
+  const { label, statement } = counterpart;
   return (
     <View
       style={[
@@ -27,25 +20,17 @@ export function CounterpartLine({ view, lines, lineNumber, fontSize }: Props) {
         { backgroundColor: colors.accentMuted, borderColor: colors.accent },
       ]}
     >
-      <View
-        accessible
-        aria-live="polite"
-        style={[styles.panel, { backgroundColor: colors.codeBackground }]}
-      >
-        {lineNumber === undefined ? (
-          <Text variant="captionStrong" color="textMuted">
-            No matching line in {LANGUAGE_NAMES[view]}
-          </Text>
-        ) : (
-          <>
-            <Text variant="captionStrong" color="accentText" style={styles.label}>
-              In {LANGUAGE_NAMES[view]}, line {lineNumber}
-            </Text>
-            {extractStatement(lines, lineNumber).map((tokens, lineIndex) => (
-              <CodeLine key={lineIndex} tokens={tokens} fontSize={fontSize} />
-            ))}
-          </>
-        )}
+      <View accessible style={[styles.panel, { backgroundColor: colors.codeBackground }]}>
+        <Text
+          variant="captionStrong"
+          color={statement.length > 0 ? 'accentText' : 'textMuted'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {statement.map((tokens, lineIndex) => (
+          <CodeLine key={lineIndex} tokens={tokens} fontSize={fontSize} />
+        ))}
       </View>
     </View>
   );

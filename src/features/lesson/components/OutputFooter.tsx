@@ -5,7 +5,6 @@ import { getCodeTextStyle } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 import type { OutputPreview } from '../analyzeProgram';
 
-// The stepper shows longer output in full.
 const MAX_LINE_COUNT = 40;
 
 interface Props {

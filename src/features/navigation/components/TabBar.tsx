@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Icon } from '@/components/ui/Icon';
 import { ScalePressable } from '@/components/ui/ScalePressable';
+import { TAB_LIST_ROLE } from '@/components/ui/tabListRole';
 import { Text } from '@/components/ui/Text';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
@@ -23,7 +24,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <BottomBar>
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
         {TABS.map(({ routeName, label, icon }) => {
           const isActive = routeName === activeRoute?.name;
           return (

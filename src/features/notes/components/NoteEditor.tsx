@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { RADIUS } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SaveStatus } from '@/lib/storage/recordStore';
 import { MAX_NOTE_LENGTH, retryNoteSave, setNoteText, useNote } from '../noteStore';
 
@@ -31,9 +31,7 @@ export function NoteEditor({ lessonId }: Props) {
     .map(count => count.toLocaleString('en'))
     .join('/');
 
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <Section

@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
-import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GradientTile } from '@/components/ui/GradientTile';
-import { Screen } from '@/components/ui/Screen';
-import { TopBar } from '@/components/ui/TopBar';
+import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/constants/layout';
 import { useCatalog } from '@/features/catalog/catalogStore';
 import { LessonList } from '@/features/catalog/components/LessonList';
@@ -48,10 +46,7 @@ export function StudyPathScreen() {
   );
 
   return (
-    <Screen>
-      <TopBar>
-        <BackButton />
-      </TopBar>
+    <StackScreen>
       <OfflineBanner />
       <LessonList
         lessons={lessons}
@@ -61,7 +56,7 @@ export function StudyPathScreen() {
           <LessonRow lesson={lesson} isComplete={completedLessonIds.has(lesson.id)} />
         )}
       />
-    </Screen>
+    </StackScreen>
   );
 }
 

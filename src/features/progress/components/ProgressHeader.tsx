@@ -17,18 +17,18 @@ interface Props {
 
 /** The header of a list of lessons. `children` are the controls below the description. */
 export function ProgressHeader({ tile, title, description, progress, children }: Props) {
-  const hasRoomForGraphics = !useHasLargeText();
+  const showsGraphics = !useHasLargeText();
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        {hasRoomForGraphics && tile}
+        {showsGraphics && tile}
         <View style={styles.titles}>
           <Text role="heading" variant="heading" numberOfLines={3}>
             {title}
           </Text>
           <ProgressLabel progress={progress} />
         </View>
-        {hasRoomForGraphics && progress.lessonCount > 0 && (
+        {showsGraphics && progress.lessonCount > 0 && (
           <ProgressRing fraction={progress.fraction} size={48} strokeWidth={4}>
             <Text variant="captionStrong" allowFontScaling={false}>
               {Math.round(progress.fraction * 100)}%

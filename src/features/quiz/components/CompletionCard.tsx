@@ -19,7 +19,7 @@ interface Props {
 export function CompletionCard({ nextLesson, onRetake, onReset }: Props) {
   return (
     <Card style={styles.card}>
-      <View accessible aria-live="polite" style={styles.message}>
+      <View accessible style={styles.message}>
         <Animated.View entering={ZoomIn} style={styles.tile}>
           <IconTile icon="check" tone="success" size={64} />
         </Animated.View>

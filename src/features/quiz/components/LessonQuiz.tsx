@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import type { LessonSummary, Question } from '@/features/catalog/types';
@@ -24,9 +25,15 @@ export function LessonQuiz({ lessonId, questions, nextLesson }: Props) {
   const [isQuizOpen, setIsQuizOpen] = useState(false);
   const hasQuestions = questions.length > 0;
 
-  const markComplete = () => {
+  const showCompletion = () => {
+    setIsQuizOpen(false);
     playSuccessHaptic();
+    AccessibilityInfo.announceForAccessibility('Lesson complete');
+  };
+
+  const markComplete = () => {
     completeLesson(lessonId);
+    showCompletion();
   };
 
   const handleSolved = () => {
@@ -41,7 +48,7 @@ export function LessonQuiz({ lessonId, questions, nextLesson }: Props) {
         key={JSON.stringify(questions)}
         questions={questions}
         onSolved={handleSolved}
-        onFinish={() => setIsQuizOpen(false)}
+        onFinish={showCompletion}
       />
     );
   }

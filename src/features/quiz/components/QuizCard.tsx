@@ -1,12 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import type { Question } from '@/features/catalog/types';
-import { advanceRound, chooseAnswer, createRound, getUnsolvedQuestions } from '../quizRound';
+import { getPlainText, parseInline } from '@/lib/markdown/parseInline';
+import {
+  advanceRound,
+  chooseAnswer,
+  createRound,
+  getUnsolvedQuestions,
+  type QuizRound,
+} from '../quizRound';
 import { QuizQuestion } from './QuizQuestion';
 import { RoundResult } from './RoundResult';
 
@@ -31,12 +38,18 @@ export function QuizCard({ questions, onSolved, onFinish }: Props) {
     if (getUnsolvedQuestions(nextRound).length === 0) onSolved();
   };
 
+  const showRound = (nextRound: QuizRound) => {
+    setRound(nextRound);
+    const prompt = nextRound.items[nextRound.itemIndex]?.question.prompt;
+    if (prompt) AccessibilityInfo.announceForAccessibility(getPlainText(parseInline(prompt)));
+  };
+
   const advanceLabel = itemIndex < items.length - 1 ? 'Next question' : 'See result';
   const advanceButton =
     unsolvedQuestions.length === 0 ? (
       <Button label="Finish" onPress={onFinish} />
     ) : (
-      <Button label={advanceLabel} onPress={() => setRound(advanceRound)} />
+      <Button label={advanceLabel} onPress={() => showRound(advanceRound(round))} />
     );
 
   return (
@@ -44,7 +57,7 @@ export function QuizCard({ questions, onSolved, onFinish }: Props) {
       <View style={styles.header}>
         <Badge label="Quiz" tone="accent" />
         {item && (
-          <Text variant="caption" color="textMuted" aria-live="polite">
+          <Text variant="caption" color="textMuted">
             Question {itemIndex + 1} of {items.length}
           </Text>
         )}
@@ -55,7 +68,7 @@ export function QuizCard({ questions, onSolved, onFinish }: Props) {
         <RoundResult
           questionCount={questions.length}
           missedCount={unsolvedQuestions.length}
-          onRetry={() => setRound(createRound(unsolvedQuestions))}
+          onRetry={() => showRound(createRound(unsolvedQuestions))}
         />
       )}
       {chosenAnswer !== undefined && advanceButton}

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatCount } from '@/lib/format/formatCount';
 
 interface Props {
@@ -13,6 +14,8 @@ interface Props {
 
 export function RoundResult({ questionCount, missedCount, onRetry }: Props) {
   const correctCount = questionCount - missedCount;
+  const scoreLabel = `${correctCount} of ${questionCount} correct`;
+  useAnnouncement(scoreLabel);
   return (
     <>
       <View style={styles.result}>
@@ -21,10 +24,8 @@ export function RoundResult({ questionCount, missedCount, onRetry }: Props) {
             {correctCount}/{questionCount}
           </Text>
         </ProgressRing>
-        <View accessible aria-live="polite" style={styles.texts}>
-          <Text variant="heading">
-            {correctCount} of {questionCount} correct
-          </Text>
+        <View accessible style={styles.texts}>
+          <Text variant="heading">{scoreLabel} </Text>
           <Text variant="small" color="textMuted">
             Get {formatCount(missedCount, 'more question')} right to complete this lesson.
           </Text>

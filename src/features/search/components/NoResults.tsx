@@ -1,6 +1,6 @@
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSearchFilters } from '../hooks/useSearchFilters';
-import { clearSearchFilters } from '../searchFilterStore';
+import { clearSearchFilters } from '../searchStore';
 
 interface Props {
   query: string;

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
@@ -15,15 +15,19 @@ import { formatCount } from '@/lib/format/formatCount';
 import { parseQuery, useDebouncedQuery } from '../hooks/useDebouncedQuery';
 import { useSearchFilters } from '../hooks/useSearchFilters';
 import { useSearchResults } from '../hooks/useSearchResults';
-import { setSearchFilters } from '../searchFilterStore';
+import { updateSearch, useSearchStore } from '../searchStore';
 import { CategoryPicker } from './CategoryPicker';
 import { MatchedTitle } from './MatchedTitle';
 import { NoResults } from './NoResults';
 import { RecentSearches } from './RecentSearches';
 import { SearchField } from './SearchField';
 
+function setText(text: string): void {
+  updateSearch({ text });
+}
+
 export function SearchScreen() {
-  const [text, setText] = useState('');
+  const text = useSearchStore(state => state.text);
   const query = useDebouncedQuery(text);
   const results = useSearchResults(query);
   const filters = useSearchFilters();
@@ -38,11 +42,11 @@ export function SearchScreen() {
     <View style={styles.header}>
       <DifficultyChips
         value={filters.difficulty}
-        onChange={difficulty => setSearchFilters({ difficulty })}
+        onChange={difficulty => updateSearch({ difficulty })}
       />
       <CategoryPicker
         value={filters.category}
-        onChange={categoryId => setSearchFilters({ categoryId })}
+        onChange={categoryId => updateSearch({ categoryId })}
       />
       {results.length > 0 && (
         <Text variant="smallStrong" color="textMuted" style={styles.resultCount}>
@@ -53,33 +57,36 @@ export function SearchScreen() {
   );
 
   return (
-    <Screen>
-      <TopBar>
-        <ScreenTitle>Search</ScreenTitle>
-      </TopBar>
-      <OfflineBanner />
-      <SearchField text={text} onChangeText={setText} onSubmit={submitSearch} />
-      <LessonList
-        lessons={results}
-        scrollResetKey={query}
-        header={header}
-        emptyState={
-          query === null ? <RecentSearches onSelect={setText} /> : <NoResults query={query} />
-        }
-        renderRow={lesson => (
-          <LessonRow
-            lesson={lesson}
-            title={<MatchedTitle title={lesson.title} query={query ?? ''} />}
-            isComplete={completedLessonIds.has(lesson.id)}
-            onOpen={submitSearch}
-          />
-        )}
-      />
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen>
+        <TopBar>
+          <ScreenTitle>Search</ScreenTitle>
+        </TopBar>
+        <OfflineBanner />
+        <SearchField text={text} onChangeText={setText} onSubmit={submitSearch} />
+        <LessonList
+          lessons={results}
+          scrollResetKey={query}
+          header={header}
+          emptyState={
+            query === null ? <RecentSearches onSelect={setText} /> : <NoResults query={query} />
+          }
+          renderRow={lesson => (
+            <LessonRow
+              lesson={lesson}
+              title={<MatchedTitle title={lesson.title} query={query ?? ''} />}
+              isComplete={completedLessonIds.has(lesson.id)}
+              onOpen={submitSearch}
+            />
+          )}
+        />
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   header: { alignItems: 'flex-start', gap: SPACING.xs },
   resultCount: { marginTop: SPACING.xs, marginBottom: SPACING.md },
 });

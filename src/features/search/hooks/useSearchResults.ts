@@ -1,8 +1,8 @@
-import { useEffect, useMemo } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useMemo } from 'react';
 import { useCatalog } from '@/features/catalog/catalogStore';
 import { matchesDifficulty } from '@/features/catalog/difficulty';
 import type { LessonSummary } from '@/features/catalog/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatCount } from '@/lib/format/formatCount';
 import { buildSearchIndex, searchLessons } from '../searchIndex';
 import { useSearchFilters } from './useSearchFilters';
@@ -17,12 +17,9 @@ export function useSearchResults(query: string | null): LessonSummary[] {
     .filter(lesson => matchesDifficulty(lesson, difficulty))
     .filter(lesson => !category || lesson.categoryId === category.id);
 
-  const resultCount = results.length;
-  useEffect(() => {
-    if (query !== null) {
-      AccessibilityInfo.announceForAccessibility(`${formatCount(resultCount, 'lesson')} found`);
-    }
-  }, [query, resultCount]);
+  useAnnouncement(
+    query ? `${formatCount(results.length, 'lesson')} found for ${query}` : undefined
+  );
 
   return results;
 }

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { presentToast } from '@/components/ui/toastStore';
+import { resetSearch } from '@/features/search/searchStore';
 import { clearPersonalData } from '../clearPersonalData';
 import { STORAGE_USAGE_QUERY_KEY } from '../hooks/useStorageUsage';
 import { SettingsRow } from './SettingsRow';
@@ -19,6 +20,7 @@ export function ClearDataSetting() {
     // Cached thumbnails show which lessons were opened.
     mutationFn: () => Promise.all([clearPersonalData(), Image.clearMemoryCache()]),
     networkMode: 'always',
+    onMutate: resetSearch,
     onSuccess: () => presentToast({ message: 'Personal data cleared', icon: 'check' }),
     onError: () =>
       presentToast({ message: "Couldn't clear everything. Try again.", icon: 'alert-circle' }),

@@ -1,5 +1,6 @@
 import { Fragment, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Separator } from '@/components/ui/Separator';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +12,8 @@ import { usePreference, type LessonView } from '@/features/preferences/preferenc
 import { alignLines } from '@/lib/pseudocode/alignment/alignLines';
 import { useStepperLayout } from '../hooks/useStepperLayout';
 import { CodePane } from './CodePane';
+
+const UNLINKED_LABEL = 'No matching line';
 
 interface Props {
   sources: Record<LessonView, string>;
@@ -43,6 +46,11 @@ export function CodePanes({ sources, algorithmLineNumber }: Props) {
           <ViewSwitch view={selectedView} onChange={setSelectedView} />
         </View>
         {renderPane(selectedView)}
+        {activeLineNumbers[selectedView] === undefined && (
+          <View style={styles.floatingBadge}>
+            <Badge label={UNLINKED_LABEL} />
+          </View>
+        )}
       </Card>
     );
   }
@@ -57,7 +65,7 @@ export function CodePanes({ sources, algorithmLineNumber }: Props) {
             </Text>
             {activeLineNumbers[view] === undefined && (
               <Text variant="caption" color="textMuted">
-                No matching line
+                {UNLINKED_LABEL}{' '}
               </Text>
             )}
           </View>
@@ -70,6 +78,7 @@ export function CodePanes({ sources, algorithmLineNumber }: Props) {
 }
 
 const styles = StyleSheet.create({
+  floatingBadge: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -9,6 +9,16 @@ import { getProgramState } from '@/lib/pseudocode';
 import { PanelMessage } from './PanelMessage';
 import type { PanelProps } from './panelProps';
 
+/** A Text is drawn as one bitmap, so a runaway program's output would exhaust memory. */
+const MAX_LINE_COUNT = 150;
+const MAX_TEXT_LENGTH = 6000;
+
+function formatLastLines(lines: readonly string[]): string {
+  const text = lines.join('\n');
+  const lastText = lines.slice(-MAX_LINE_COUNT).join('\n').slice(-MAX_TEXT_LENGTH);
+  return lastText === text ? text : `(earlier text not shown)\n${lastText}`;
+}
+
 export function OutputPanel({ run, stepIndex }: PanelProps) {
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -40,11 +50,13 @@ export function OutputPanel({ run, stepIndex }: PanelProps) {
             color={lines.length > 0 ? 'text' : 'textMuted'}
             style={styles.fileText}
           >
-            {lines.length > 0 ? lines.join('\n') : '(empty)'}
+            {lines.length > 0 ? formatLastLines(lines) : '(empty)'}
           </Text>
         </Card>
       ))}
-      {output !== '' && <Text variant="code">{output.replace(/\n$/, '')}</Text>}
+      {output !== '' && (
+        <Text variant="code">{formatLastLines(output.split('\n').slice(0, -1))}</Text>
+      )}
     </ScrollView>
   );
 }

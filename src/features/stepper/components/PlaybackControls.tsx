@@ -35,10 +35,10 @@ export function PlaybackControls({ playback, onRestart, onRequestInput, accessor
       <View style={styles.row}>
         <Slider
           label="Step"
-          value={stepIndex}
-          minimumValue={0}
-          maximumValue={Math.max(1, stepCount - 1)}
-          onChange={seekToStep}
+          value={stepIndex + 1}
+          minimumValue={1}
+          maximumValue={Math.max(2, stepCount)}
+          onChange={stepNumber => seekToStep(stepNumber - 1)}
         />
         <StepCounter stepNumber={stepIndex + 1} stepCount={stepCount} />
         {accessory}

@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeStep, type Run, type StepDescription } from '@/lib/pseudocode';
 import { StepSentence } from './StepSentence';
 
@@ -30,9 +30,7 @@ export function StepCaption({ run, stepIndex, isAnnounced, onRequestInput }: Pro
 
   const sentence = segments.map(({ text }) => text).join('');
   const announcement = outcome === undefined ? sentence : `${sentence} ${outcomeLabel}`;
-  useEffect(() => {
-    if (isAnnounced) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [isAnnounced, announcement, stepIndex]);
+  useAnnouncement(isAnnounced ? announcement : undefined);
 
   return (
     <View

@@ -10,6 +10,7 @@ import { TopBar } from '@/components/ui/TopBar';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import type { LessonBody } from '@/features/catalog/types';
+import { OfflineBanner } from '@/features/sync/components/OfflineBanner';
 import { listInputs, runProgram } from '@/lib/pseudocode';
 import { usePlayback } from '../hooks/usePlayback';
 import { CodePanes } from './CodePanes';
@@ -34,10 +35,10 @@ export function Stepper({ title, body, initialStepIndex }: Props) {
     () => runProgram(body.algorithm, { inputs, stdinLines }),
     [body.algorithm, inputs, stdinLines]
   );
-  const isOpenEnded = run.status === 'awaitingInput';
-  const playback = usePlayback({ stepCount: run.steps.length, initialStepIndex, isOpenEnded });
+  const needsMoreInput = run.status === 'awaitingInput';
+  const playback = usePlayback({ stepCount: run.steps.length, initialStepIndex, needsMoreInput });
   const { stepIndex } = playback;
-  const isAwaitingInput = isOpenEnded && playback.isLastStep;
+  const isAwaitingInput = needsMoreInput && playback.isLastStep;
 
   const step = run.steps[stepIndex];
   if (!step || !run.program) {
@@ -87,6 +88,7 @@ export function Stepper({ title, body, initialStepIndex }: Props) {
         </Text>
         <InputEditor inputs={listInputs(run.program)} onRun={applyInputs} />
       </TopBar>
+      <OfflineBanner />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <StatePanel run={run} stepIndex={stepIndex} />
         <StepCaption
@@ -111,7 +113,7 @@ export function Stepper({ title, body, initialStepIndex }: Props) {
           </IconButton>
         }
       />
-      {isOpenEnded && (
+      {needsMoreInput && (
         <InputPrompt
           key={stdinLines.length}
           run={run}

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { FONTS } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface Props extends ComponentProps<typeof TextField> {
   errorMessage?: string;
@@ -12,6 +13,7 @@ interface Props extends ComponentProps<typeof TextField> {
 
 /** A monospaced field that the keyboard does not correct, with its error below it. */
 export function ValueField({ errorMessage, ...fieldProps }: Props) {
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.container}>
       <TextField
@@ -25,7 +27,7 @@ export function ValueField({ errorMessage, ...fieldProps }: Props) {
         {...fieldProps}
       />
       {errorMessage !== undefined && (
-        <View aria-live="polite" style={styles.error}>
+        <View style={styles.error}>
           <Icon name="alert-circle" size={15} color="error" />
           <Text variant="small" color="error" style={styles.errorMessage}>
             {errorMessage}

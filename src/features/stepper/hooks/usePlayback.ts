@@ -20,13 +20,13 @@ interface PlaybackOptions {
   stepCount: number;
   initialStepIndex: number;
   /** True if input will add steps. Playback then waits at the last step instead of ending. */
-  isOpenEnded: boolean;
+  needsMoreInput: boolean;
 }
 
 export function usePlayback({
   stepCount,
   initialStepIndex,
-  isOpenEnded,
+  needsMoreInput,
 }: PlaybackOptions): Playback {
   const clampStepIndex = (index: number) => Math.max(0, Math.min(index, stepCount - 1));
   const [requestedStepIndex, setRequestedStepIndex] = useState(clampStepIndex(initialStepIndex));
@@ -35,7 +35,7 @@ export function usePlayback({
 
   const stepIndex = clampStepIndex(requestedStepIndex);
   const isLastStep = stepIndex >= stepCount - 1;
-  const isPlaying = isPlayRequested && (!isLastStep || isOpenEnded);
+  const isPlaying = isPlayRequested && (!isLastStep || needsMoreInput);
 
   useOnScreenHidden(() => setIsPlayRequested(false));
 
@@ -59,7 +59,7 @@ export function usePlayback({
       setRequestedStepIndex(index);
     },
     togglePlayback: () => {
-      if (isLastStep && !isOpenEnded) setRequestedStepIndex(0);
+      if (isLastStep && !needsMoreInput) setRequestedStepIndex(0);
       setIsPlayRequested(!isPlaying);
     },
     cycleSpeed: () => setSpeed(NEXT_SPEED[speed]),

@@ -2,9 +2,11 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getCodeTextStyle } from '@/constants/typography';
 import { MIN_CODE_FONT_SIZE, usePreference } from '@/features/preferences/preferencesStore';
+import { useSyncStore } from '@/features/sync/syncStore';
 
 /** The top bar, panel switch, step description, playback controls and the gaps between them. */
 const FIXED_CONTENT_HEIGHT = 304;
+const OFFLINE_BANNER_HEIGHT = 48;
 const MIN_PANEL_HEIGHT = 190;
 const PANE_HEADER_HEIGHT = 26;
 const CODE_HEIGHT_SHARE = 0.54;
@@ -29,7 +31,8 @@ export function useStepperLayout(): StepperLayout {
   );
   const lineHeight = getCodeTextStyle(codeFontSize).lineHeight * fontScale;
 
-  const flexibleHeight = height - insets.top - insets.bottom - FIXED_CONTENT_HEIGHT;
+  const bannerHeight = useSyncStore(state => (state.failureCause ? OFFLINE_BANNER_HEIGHT : 0));
+  const flexibleHeight = height - insets.top - insets.bottom - FIXED_CONTENT_HEIGHT - bannerHeight;
   const codeHeight = Math.min(
     flexibleHeight * CODE_HEIGHT_SHARE,
     flexibleHeight - MIN_PANEL_HEIGHT

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { MessageScreen } from '@/components/ui/MessageScreen';
-import { Screen } from '@/components/ui/Screen';
-import { BackButton } from '@/components/ui/BackButton';
-import { TopBar } from '@/components/ui/TopBar';
+import { StackScreen } from '@/components/ui/StackScreen';
 import { useCatalog } from '@/features/catalog/catalogStore';
 import { useLessonBody } from '@/features/catalog/hooks/useLessonBody';
 import type { LessonBody, LessonSummary } from '@/features/catalog/types';
@@ -50,11 +48,5 @@ function BodyLoader({ lesson, renderLesson }: BodyLoaderProps) {
       />
     );
   }
-  return (
-    <Screen>
-      <TopBar>
-        <BackButton />
-      </TopBar>
-    </Screen>
-  );
+  return <StackScreen />;
 }

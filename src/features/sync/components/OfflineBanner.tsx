@@ -1,19 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import { SYNC_FAILURE_TEXTS } from '../syncFailure';
 import { useSyncStore } from '../syncStore';
 
 export function OfflineBanner() {
-  const hasSyncFailed = useSyncStore(state => state.lastError !== null);
-  if (!hasSyncFailed) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="wifi-off"
-      message="Offline — showing saved lessons."
-      style={styles.banner}
-    />
-  );
+  const failureCause = useSyncStore(state => state.failureCause);
+  if (!failureCause) return null;
+  const { icon, banner } = SYNC_FAILURE_TEXTS[failureCause];
+  return <Banner tone="warning" icon={icon} message={banner} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { presentToast } from '@/components/ui/toastStore';
+import { SYNC_FAILURE_TEXTS } from '../syncFailure';
 import { useSyncStore } from '../syncStore';
 import { useStartSync } from './useStartSync';
 
@@ -8,12 +9,11 @@ export function useManualSync(): { isSyncing: boolean; requestSync: () => Promis
   const startSync = useStartSync();
 
   async function requestSync(): Promise<void> {
-    const hasSucceeded = await startSync();
-    presentToast(
-      hasSucceeded
-        ? { message: 'Lessons are up to date', icon: 'check' }
-        : { message: "Couldn't sync. Check your connection.", icon: 'wifi-off' }
-    );
+    await startSync();
+    const { failureCause } = useSyncStore.getState();
+    if (!failureCause) return presentToast({ message: 'Lessons are up to date', icon: 'check' });
+    const { advice, icon } = SYNC_FAILURE_TEXTS[failureCause];
+    presentToast({ message: `Couldn't sync. ${advice}`, icon });
   }
 
   return { isSyncing, requestSync };

@@ -6,11 +6,13 @@ import type { Gradient } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlayerStatus } from '../hooks/usePlayerStatus';
 import { VideoNotice } from './VideoNotice';
 import { VideoThumbnail } from './VideoThumbnail';
 
 const ASPECT_RATIO = 16 / 9;
+const UNAVAILABLE_MESSAGE = 'Video unavailable.';
 
 interface Props {
   videoId: string;
@@ -22,9 +24,10 @@ export function OnlineVideoCard({ videoId, gradient }: Props) {
   const { VideoPlayer } = useServices();
   const [status, setStatus] = usePlayerStatus();
   const [width, setWidth] = useState(0);
+  useAnnouncement(status === 'unavailable' ? UNAVAILABLE_MESSAGE : undefined);
 
   if (status === 'unavailable') {
-    return <VideoNotice message="Video unavailable." onRetry={() => setStatus('loading')} />;
+    return <VideoNotice message={UNAVAILABLE_MESSAGE} onRetry={() => setStatus('loading')} />;
   }
   return (
     <Card>

@@ -14,7 +14,7 @@ export function VideoNotice({ message, onRetry }: Props) {
   return (
     <Card style={styles.card}>
       <IconTile icon="video-off" tone="neutral" />
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <Text variant="bodyStrong">Watch explanation</Text>
         <Text variant="small" color="textMuted">
           {message}
