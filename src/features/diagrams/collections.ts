@@ -2,9 +2,13 @@ export function createRange(length: number, start = 0): number[] {
   return Array.from({ length }, (_, index) => start + index);
 }
 
-/** The largest measure among `items`, or 0 if none is positive. */
-export function getMaximum<Item>(items: readonly Item[], measure: (item: Item) => number): number {
-  return items.reduce((maximum, item) => Math.max(maximum, measure(item)), 0);
+/** The largest measure among `items`, and at least `lowerBound`. */
+export function getMaximum<Item>(
+  items: readonly Item[],
+  measure: (item: Item) => number,
+  lowerBound = 0
+): number {
+  return items.reduce((maximum, item) => Math.max(maximum, measure(item)), lowerBound);
 }
 
 export function getSum<Item>(items: readonly Item[], measure: (item: Item) => number): number {

@@ -18,6 +18,15 @@ test('a transition table has arrows even if it is symmetric', () => {
   expect(listArrowheads('table ← {"on": {"x": "off"}, "off": {"x": "on"}}')).toEqual([true, true]);
 });
 
+test('the input string of a state machine keeps its cells', () => {
+  const { pictures } = drawMarkedStep(`table ← {"on": {"x": "off"}, "off": {"x": "on"}}
+    text, state ← "xx", "on"
+    FOR EACH symbol IN text DO
+      state ← table[state][symbol] // here
+    ENDFOR`);
+  expect(pictures[1]?.description).toBe('text: x, x (symbol)');
+});
+
 test('an edge list is a graph with weights', () => {
   expect(describeMarkedStep('edges ← [("A", "B", 4), ("B", "C", 2)]')).toBe(
     'edges: A links to B (4), B links to C (2), C'

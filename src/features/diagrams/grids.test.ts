@@ -28,6 +28,15 @@ test('a list of records has a column for each field', () => {
   expect(listLabels(source)).toEqual(expect.arrayContaining(['name', 'score']));
 });
 
+test('a computed list of triples has a column for each loop variable', () => {
+  const source = `ranked ← []
+    APPEND(ranked, (9, "tea", 4))
+    FOR EACH ratio, name, weight IN ranked DO
+      OUTPUT name
+    ENDFOR`;
+  expect(listLabels(source)).toEqual(expect.arrayContaining(['ratio', 'name', 'weight']));
+});
+
 test('a map of decreasing lists is drawn as stacked discs', () => {
   const { picture } = drawMarkedStep('pegs ← {"A": [2, 1], "B": [], "C": []}');
   expect(getBox(picture, '1').y).toBeLessThan(getBox(picture, '2').y);

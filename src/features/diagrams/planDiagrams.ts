@@ -3,7 +3,7 @@ import { isObjectValue, type Run, type Value } from '@/lib/pseudocode';
 import { profileRun } from './analysis/runProfile';
 import { createStepContext } from './analysis/stepContext';
 import { resolveGroup } from './analysis/variableGroups';
-import { clamp, getMaximum, getSum } from './collections';
+import { getMaximum, getSum } from './collections';
 import type { Size } from './layout/geometry';
 import { createOutline } from './layout/scene';
 import {
@@ -12,13 +12,11 @@ import {
   TITLE_HEIGHT,
   type PanelFrame,
 } from './panels/arrangePanels';
-import { CHIP_GAP, CHIP_HEIGHT, planChips, type VariableChip } from './panels/chips';
+import { CHIP_ROW_PITCH, planChips, type VariableChip } from './panels/chips';
 import type { Picture } from './panels/panel';
 import { createOutputPanel } from './panels/programPanels';
 import { selectPanels } from './panels/selectPanels';
 
-/** Further rows of chips scroll instead of taking height from the pictures. */
-const MAX_RESERVED_CHIP_ROW_COUNT = 2;
 export const OVERFLOW_MARGIN = 8;
 
 export type SizedPicture = Picture & Size;
@@ -41,21 +39,15 @@ export function planDiagrams(run: Run, area: Size): (stepIndex: number) => StepD
   }
   const profile = profileRun(run, run.program);
   const { panels, needsChips } = selectPanels(profile, area.width);
-  const arrangeAboveChips = (rowCount: number) =>
-    arrangePanels(
-      panels,
-      { ...area, height: area.height - (rowCount > 0 ? CHIP_HEIGHT : 0) },
-      clamp(rowCount - 1, 0, MAX_RESERVED_CHIP_ROW_COUNT - 1) * (CHIP_HEIGHT + CHIP_GAP)
-    );
 
   // The first arrangement decides which variables become chips; the second makes room for those.
-  const draft = arrangeAboveChips(1);
-  const drawnPanels = [...draft.visibleRows, ...draft.overflowRows]
+  const initialArrangement = arrangePanels(panels, area, 1);
+  const drawnPanels = [...initialArrangement.visibleRows, ...initialArrangement.overflowRows]
     .flat()
     .map(frame => frame.panel);
   const chipPlan = needsChips ? planChips(profile.samples, drawnPanels, area.width) : null;
   const chipRowCount = chipPlan?.maxRowCount ?? 0;
-  const { visibleRows, overflowRows } = arrangeAboveChips(chipRowCount);
+  const { visibleRows, overflowRows } = arrangePanels(panels, area, chipRowCount);
 
   // Height that the data leaves unused shows the latest output.
   const usedHeight =
@@ -63,7 +55,7 @@ export function planDiagrams(run: Run, area: Size): (stepIndex: number) => StepD
       visibleRows,
       row => TITLE_HEIGHT + getMaximum(row, frame => frame.height) + PANEL_ROW_GAP
     ) +
-    chipRowCount * (CHIP_HEIGHT + CHIP_GAP);
+    chipRowCount * CHIP_ROW_PITCH;
   const outputHeight = area.height - usedHeight - TITLE_HEIGHT - OVERFLOW_MARGIN;
   const outputPanel = overflowRows.length === 0 && outputHeight > 0 && createOutputPanel(profile);
   if (outputPanel && outputPanel.fitToWidth(area.width).minHeight <= outputHeight) {

@@ -25,6 +25,17 @@ describe('bars', () => {
     expect(drawList('[]').scene.boxes).toMatchObject([{ label: 'empty' }]);
   });
 
+  test('an increase is stacked on the initial value', () => {
+    const { picture } = drawMarkedStep('items ← [5, 1]\ni ← 1\nitems[i] ← 4');
+    const { y, height } = getBox(picture, '+3');
+    expect(getBox(picture, '1').y).toBeCloseTo(y + height);
+  });
+
+  test('a list in which a value decreases has no stacked bars', () => {
+    const { picture } = drawMarkedStep('items ← [5, 1]\ni ← 1\nitems[i] ← 4\nitems[0] ← 2');
+    expect(picture.scene.boxes.map(box => box.label)).toEqual(['2', '4']);
+  });
+
   test('a swapped item keeps its key and moves', () => {
     const steps = drawAllSteps('items ← [5, 1]\nSWAP items[0], items[1]');
     const [before, after] = steps.map(({ picture }) => getBox(picture, '5'));
@@ -58,6 +69,29 @@ describe('pointers', () => {
         OUTPUT items[i]
       ENDFOR`;
     expect(describeMarkedStep(source)).toBe('items: 7, 8');
+  });
+
+  test('an element that bounds a loop is no pointer', () => {
+    const source = `items ← [1, 8, 9]
+      weight ← items[0]
+      FOR i ← weight TO 2 DO
+        OUTPUT items[i] // here
+      ENDFOR`;
+    expect(describeMarkedStep(source)).toBe('items: 1, 8, 9 (read, i)');
+  });
+
+  test('a rank from which an index is calculated is no pointer', () => {
+    const source = 'items ← [7, 8]\nrank ← 1\ni ← rank - 1\nOUTPUT items[i]';
+    expect(describeMarkedStep(source)).toBe('items: 7 (read, i), 8');
+  });
+
+  test('a NULL local variable shadows a global pointer', () => {
+    const source = `PROCEDURE ReadItem(i, free)
+        OUTPUT items[i], free ≠ NULL AND items[free] // here
+      END
+      items, free ← [7, 8], 1
+      ReadItem(0, NULL)`;
+    expect(describeMarkedStep(source)).toBe('items: 7 (read, i), 8');
   });
 
   test('a quantity that is compared with an index is no pointer', () => {
@@ -108,17 +142,50 @@ test('a pattern lies under the text that it is compared with', () => {
   expect(patternX).toBe(textX);
 });
 
+test('a pattern lies under the slice that it is compared with', () => {
+  const { pictures } = drawMarkedStep(`text, pattern ← "abcd", "cd"
+    FOR EACH char IN pattern DO
+      OUTPUT char
+    ENDFOR
+    i ← 2
+    OUTPUT text[i], SLICE(text, i, i + 2) = pattern`);
+  const [textX, patternX] = pictures.slice(0, 2).map(picture => getBox(picture, 'c').x);
+  expect(patternX).toBe(textX);
+});
+
+test('the input of parallel arrays is a chip', () => {
+  const { chips } = drawMarkedStep(`items, data, links ← ["A"], [NULL], [NULL]
+    i ← 0
+    FOR EACH item IN items DO
+      data[i], links[i] ← item, 0
+    ENDFOR`);
+  expect(chips.map(chip => chip.name)).toContain('items');
+});
+
 test('a list of 10,000 items shows the part in use', () => {
   const { picture } = drawMarkedStep('items ← [0] * 10000\ni ← 7005\nitems[i] ← 1');
   expect(picture.title).toBe('items · 20 of 10000');
   expect(getBox(picture, '1').mark).toBe('written');
 });
 
-test('overlapping intervals lie in different lanes', () => {
-  const { picture } = drawMarkedStep(`spans ← [(1, 4), (3, 6), (7, 9)]
+describe('intervals', () => {
+  const source = `spans ← [(1, 4), (3, 6), (7, 9)]
     FOR EACH start, end IN spans DO
       OUTPUT end - start
-    ENDFOR`);
-  expect(getBox(picture, '3–6').y).toBeGreaterThan(getBox(picture, '1–4').y);
-  expect(getBox(picture, '7–9').y).toBe(getBox(picture, '1–4').y);
+    ENDFOR`;
+
+  test('overlapping intervals lie in different lanes', () => {
+    const { picture } = drawMarkedStep(source);
+    expect(getBox(picture, '3–6').y).toBeGreaterThan(getBox(picture, '1–4').y);
+  });
+
+  test('disjoint intervals share a lane', () => {
+    const { picture } = drawMarkedStep(source);
+    expect(getBox(picture, '7–9').y).toBe(getBox(picture, '1–4').y);
+  });
+
+  test('the two newest lists come first', () => {
+    const { pictures } = drawMarkedStep(`${source}\nordered ← SORTED(spans)\nresult ← [(1, 4)]`);
+    expect(pictures.map(picture => picture.title).slice(0, 2)).toEqual(['ordered', 'result']);
+  });
 });

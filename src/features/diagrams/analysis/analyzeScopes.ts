@@ -6,9 +6,18 @@ import { flattenScope, getPath, listScopeSyntax, type ScopeSyntax } from './scop
 export interface LoopSpan {
   isForEach: boolean;
   targetNames: string[];
+  /** The variable that a FOR EACH loop iterates over. */
+  iterablePath: string | null;
   firstLineNumber: number;
   lastLineNumber: number;
   referencedPaths: ReadonlySet<string | null>;
+}
+
+/** The variables of `SLICE(text, start, …) = pattern`. */
+export interface SliceComparison {
+  textPath: string;
+  startPath: string;
+  patternPath: string;
 }
 
 /** What a scope's source says about how its variables are used. */
@@ -23,6 +32,7 @@ export interface ScopeAnalysis {
   /** The index of the root, 0 or 1, for each list that is used as a binary heap. */
   heapRootIndexes: ReadonlyMap<string, number>;
   loops: readonly LoopSpan[];
+  sliceComparisons: readonly SliceComparison[];
 }
 
 const CHILD_INDEX = /^2 \* (\w+)(?: \+ ([12]))?$/;
@@ -65,10 +75,22 @@ function listLoops({ name, statements }: ScopeSyntax): LoopSpan[] {
     return {
       isForEach: loop.kind === 'forEach',
       targetNames: targets.flatMap(target => getPath(target) ?? []),
+      iterablePath: loop.kind === 'forEach' ? getPath(loop.iterable) : null,
       firstLineNumber: loop.lineNumber,
       lastLineNumber: body.statements.at(-1)?.lineNumber ?? loop.lineNumber,
       referencedPaths: new Set(body.expressions.map(getPath)),
     };
+  });
+}
+
+function listSliceComparisons({ expressions }: ScopeSyntax): SliceComparison[] {
+  return expressions.flatMap(expression => {
+    if (expression.kind !== 'comparison') return [];
+    const { left, links } = expression;
+    if (left.kind !== 'call' || left.name !== 'SLICE') return [];
+    const [textPath, startPath] = left.args.map(getPath);
+    const patternPath = getPath(links[0]?.right);
+    return textPath && startPath && patternPath ? { textPath, startPath, patternPath } : [];
   });
 }
 
@@ -91,6 +113,7 @@ export function analyzeScopes(program: Program): Map<string, ScopeAnalysis> {
         traversedPaths: new Set(listTraversedPaths(scope)),
         heapRootIndexes: findHeapRootIndexes(scope, indexVariables),
         loops: listLoops(scope),
+        sliceComparisons: listSliceComparisons(scope),
       };
       return [name, analysis];
     })

@@ -9,9 +9,9 @@ export function createAssignmentLookup(run: Run): AssignmentLookup {
   run.steps.forEach(({ event, accesses }, stepIndex) => {
     if (event.kind !== 'assign') return;
     for (const { mode, container, key } of accesses) {
-      const elementKey = mode === 'write' && getElementKey(container, key);
-      if (elementKey && !firstStepIndexes.has(elementKey))
-        firstStepIndexes.set(elementKey, stepIndex);
+      if (mode !== 'write') continue;
+      const elementKey = getElementKey(container, key);
+      if (!firstStepIndexes.has(elementKey)) firstStepIndexes.set(elementKey, stepIndex);
     }
   });
   return (list, index, stepIndex) =>

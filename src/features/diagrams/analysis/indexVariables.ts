@@ -15,7 +15,7 @@ export interface IndexVariable {
 
 /** Variables that bound an index but hold a quantity, not a position. */
 const QUANTITY_NAME =
-  /^[nm]$|(^|_)(size|count|length|gap|width|height|capacity|amount|limit|rows|columns|cols)$/;
+  /^[nm]$|(^|_)(size|count|length|gap|width|height|capacity|amount|limit|base|rows|columns|cols)$/;
 
 /** The variable of `i`, `i + 1` or `i - 1`. */
 function getOffsetVariable(expression: Expression | undefined): string | null {
@@ -58,34 +58,51 @@ function listDirectIndexes(expression: Expression): IndexVariable[] {
     : createIndex(object, index, 0);
 }
 
-/** Pairs of variables that are assigned from, bounded by or compared with each other. */
-function listRelatedPairs({ statements, expressions }: ScopeSyntax): [string, string][] {
+/** Variables that receive an element of a container. They are data, even beside an index. */
+function listElementPaths({ statements }: ScopeSyntax): (string | null)[] {
+  return statements.flatMap(statement => {
+    const readsElement =
+      statement.kind === 'forEach' ||
+      (statement.kind === 'assign' && statement.value.kind === 'index');
+    return readsElement ? statement.targets.map(getPath) : [];
+  });
+}
+
+/** Pairs of variables in which the second is an index if the first is. */
+function listRelatedPairs(scope: ScopeSyntax): [string, string][] {
   const pairs: [string, string][] = [];
-  // A variable that holds an element is data, even if it is compared with an index.
-  const elementPaths: (string | null)[] = [];
+  const elementPaths = listElementPaths(scope);
   const addPair = (first: Expression | undefined, second: Expression | undefined) => {
     const firstName = getOffsetVariable(first);
     const secondName = getOffsetVariable(second);
-    if (firstName && secondName) pairs.push([firstName, secondName], [secondName, firstName]);
+    if (firstName && secondName) pairs.push([firstName, secondName]);
   };
-  for (const statement of statements) {
+  const addComparedPair = (first: Expression, second: Expression) => {
+    if ([first, second].some(operand => elementPaths.includes(getOffsetVariable(operand)))) return;
+    addPair(first, second);
+    addPair(second, first);
+  };
+  const addAssignedPair = (target: Expression | undefined, source: Expression) => {
+    addPair(source, target);
+    // In `index ← rank - 1`, `rank` counts from 1 and would point at the wrong element.
+    if (source.kind !== 'binary') addPair(target, source);
+  };
+  for (const statement of scope.statements) {
     if (statement.kind === 'for') {
-      addPair(statement.target, statement.start);
-      addPair(statement.target, statement.end);
-    } else if (statement.kind === 'forEach') {
-      elementPaths.push(...statement.targets.map(getPath));
+      addComparedPair(statement.target, statement.start);
+      addComparedPair(statement.target, statement.end);
     } else if (statement.kind === 'assign') {
       const { targets, value } = statement;
-      if (value.kind === 'index') elementPaths.push(...targets.map(getPath));
-      (value.kind === 'tuple' ? value.elements : [value]).forEach((element, index) =>
-        splitMidpoint(element).forEach(source => addPair(targets[index], source))
+      const elements = value.kind === 'tuple' ? value.elements : [value];
+      elements.forEach((element, index) =>
+        splitMidpoint(element).forEach(source => addAssignedPair(targets[index], source))
       );
     }
   }
-  for (const expression of expressions) {
+  for (const expression of scope.expressions) {
     if (expression.kind !== 'comparison') continue;
-    const operands = [expression.left, expression.links[0]?.right] as const;
-    if (!operands.some(operand => elementPaths.includes(getPath(operand)))) addPair(...operands);
+    const [link] = expression.links;
+    if (link && !link.operator.endsWith('IN')) addComparedPair(expression.left, link.right);
   }
   return pairs;
 }
@@ -102,7 +119,9 @@ function listPassedIndexes(
     return calleeIndexes.flatMap(index => {
       const containerPath = getPath(getArgument(index.containerPath));
       const name = getOffsetVariable(getArgument(index.name));
-      return containerPath && name ? [{ name, containerPath, axis: index.axis }] : [];
+      return containerPath && name && !QUANTITY_NAME.test(name)
+        ? [{ name, containerPath, axis: index.axis }]
+        : [];
     });
   });
 }

@@ -1,7 +1,7 @@
 import { listCalls, type Call, type Program, type Run } from '@/lib/pseudocode';
 
 import { analyzeScopes, type ScopeAnalysis } from './analyzeScopes';
-import { getContainerId, type ContainerId } from './pointers';
+import { getContainerId, type ContainerId } from './containers';
 import { listSampleStepIndexes } from './sampleSteps';
 import { createStepContext, type StepContext } from './stepContext';
 import { listSwaps, type Swap } from './swaps';

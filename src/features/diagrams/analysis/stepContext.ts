@@ -7,14 +7,9 @@ import {
 } from '@/lib/pseudocode';
 
 import type { ScopeAnalysis } from './analyzeScopes';
-import {
-  convertAccess,
-  getLoopState,
-  listPointers,
-  type ElementReference,
-  type LoopState,
-  type Pointer,
-} from './pointers';
+import { convertAccess, type ElementReference } from './containers';
+import { getLoopState, type LoopState } from './loopState';
+import { listPointers, type Pointer } from './pointers';
 import { listScopeStates, type ScopeState } from './scopeStates';
 
 /** Everything that the diagrams of one step are built from. */
@@ -44,9 +39,9 @@ export function createStepContext(
   // A container shows the pointers of the innermost scope that has any into it.
   const pointers: Pointer[] = [];
   for (const scope of scopes) {
-    const isUnclaimed = ({ containerId, axis }: Pointer) =>
+    const isUnshadowed = ({ containerId, axis }: Pointer) =>
       !pointers.some(pointer => pointer.containerId === containerId && pointer.axis === axis);
-    pointers.push(...listPointers(run, scope, scopes.at(-1), scope).filter(isUnclaimed));
+    pointers.push(...listPointers(run, scope, scopes.at(-1)).filter(isUnshadowed));
   }
   return {
     stepIndex,

@@ -1,6 +1,6 @@
 import { getStepEffects, type Run } from '@/lib/pseudocode';
 
-import type { ContainerId } from './pointers';
+import type { ContainerId } from './containers';
 
 export interface Swap {
   stepIndex: number;

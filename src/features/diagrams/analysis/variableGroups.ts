@@ -3,7 +3,7 @@ import type { Value } from '@/lib/pseudocode';
 import { removeDuplicates } from '../collections';
 import type { ScopeAnalysis } from './analyzeScopes';
 import { isLinkedRecord } from './linkFields';
-import { getContainerId } from './pointers';
+import { getContainerId } from './containers';
 import type { Binding, ScopeState } from './scopeStates';
 import type { StepContext } from './stepContext';
 
@@ -30,21 +30,23 @@ function createGroup(
 ): VariableGroup {
   // Any definition can use a global. An upper-case one is a lookup constant, not working data.
   const isShared = scope.frameId === null && name !== name.toUpperCase();
-  const users = isShared
+  const accessingScopes = isShared
     ? analyses.filter(({ parameters }) => !parameters.includes(name))
     : [scope.analysis];
-  const indexes = users
-    .flatMap(user => user.indexVariables)
+  const indexes = accessingScopes
+    .flatMap(analysis => analysis.indexVariables)
     .filter(index => index.containerPath === name);
   return {
     variableIds: [variableId],
     names: [name],
     scopeNames: [scope.analysis.name],
     values: [],
-    isTraversed: users.some(user => user.traversedPaths.has(name)),
+    isTraversed: accessingScopes.some(analysis => analysis.traversedPaths.has(name)),
     hasRowIndex: indexes.some(index => index.axis === 0),
     hasColumnIndex: indexes.some(index => index.axis === 1),
-    heapRootIndex: users.find(user => user.heapRootIndexes.has(name))?.heapRootIndexes.get(name),
+    heapRootIndex: accessingScopes
+      .find(analysis => analysis.heapRootIndexes.has(name))
+      ?.heapRootIndexes.get(name),
   };
 }
 

@@ -24,8 +24,10 @@ export function DiagramEdges({ edges, width, height, scale }: Props) {
       {edges.map(({ path, arrowheadPath, mark }, index) => {
         const style = EDGE_STYLES[mark];
         const color = colors[style.color];
+        // On iOS, a mounted Path keeps its dashes after `strokeDasharray` is unset.
+        const key = `${index}:${style.dashes ? 'dashed' : 'solid'}`;
         return (
-          <Fragment key={index}>
+          <Fragment key={key}>
             <Path
               d={path}
               fill="none"

@@ -44,12 +44,12 @@ export function VariableChips({ chips, rowCount, scale }: Props) {
         >
           <Text variant="code" color="textMuted" allowFontScaling={false} style={textStyle}>
             {isLegend && (
-              <Text variant="code" color="success" style={textStyle}>
+              <Text variant="code" color="success" allowFontScaling={false} style={textStyle}>
                 {LEGEND_MARKER}
               </Text>
             )}
             {name}{' '}
-            <Text variant="code" style={textStyle}>
+            <Text variant="code" allowFontScaling={false} style={textStyle}>
               {text}
             </Text>
           </Text>

@@ -31,9 +31,10 @@ function createArc(source: Rectangle, target: Rectangle, arcHeight: number): Cur
 
 export const createChainLayout: LayoutFactory<NodeDiagram> = (samples, width) => {
   const getOrder = createChainOrdering(samples);
-  const maxCount = Math.max(
-    1,
-    getMaximum(samples, ({ diagram, stepIndex }) => getOrder(diagram, stepIndex).length)
+  const maxCount = getMaximum(
+    samples,
+    ({ diagram, stepIndex }) => getOrder(diagram, stepIndex).length,
+    1
   );
   const labelLength = getMaximum(samples, ({ diagram }) =>
     getMaximum(diagram.nodes, node => node.label.length)
@@ -80,10 +81,7 @@ export const createChainLayout: LayoutFactory<NodeDiagram> = (samples, width) =>
   };
   const bodyHeight = getMaximum(samples, ({ diagram, stepIndex }) => {
     const labels = listPointerLabels(positionNodes(diagram, stepIndex, () => 0));
-    return Math.max(
-      NODE_HEIGHT,
-      getMaximum(labels, label => label.y + label.height)
-    );
+    return getMaximum(labels, label => label.y + label.height, NODE_HEIGHT);
   });
 
   return {

@@ -16,7 +16,7 @@ import type { SceneEdge } from './scene';
 const ARROWHEAD_LENGTH = 8;
 const ARROWHEAD_HALF_ANGLE = 0.45;
 const LOOP_HALF_ANGLE = 0.7;
-const LOOP_REACH = 46;
+const LOOP_CONTROL_DISTANCE = 46;
 const OBSTACLE_SPACING = 8;
 
 /** A quadratic Bézier curve. */
@@ -44,7 +44,7 @@ export function createLoop(node: Rectangle, angle: number): Curve {
   const radius = node.height / 2 + 1;
   return {
     start: movePoint(center, angle - LOOP_HALF_ANGLE, radius),
-    control: movePoint(center, angle, radius + LOOP_REACH),
+    control: movePoint(center, angle, radius + LOOP_CONTROL_DISTANCE),
     end: movePoint(center, angle + LOOP_HALF_ANGLE, radius + 4),
   };
 }

@@ -69,8 +69,8 @@ export function getOverlapArea(first: Rectangle, second: Rectangle): number {
 /** Where the ray from the centre of a circular or pill-shaped `node` to `point` leaves it. */
 export function getBoundaryPoint(node: Rectangle, point: Point): Point {
   const center = getCenter(node);
-  const reach = Math.max(0, (node.width - node.height) / 2);
-  const focus = { x: clamp(point.x, center.x - reach, center.x + reach), y: center.y };
+  const focusOffset = Math.max(0, (node.width - node.height) / 2);
+  const focus = { x: clamp(point.x, center.x - focusOffset, center.x + focusOffset), y: center.y };
   return movePoint(focus, getAngle(focus, point), node.height / 2 + 1);
 }
 

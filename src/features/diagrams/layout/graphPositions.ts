@@ -22,6 +22,9 @@ const SPIRAL_COUNT = 4;
 const TICK_COUNT = 50;
 const ROTATION_COUNT = 16;
 const LINK_DISTANCE = 60;
+const PROXIMITY_WEIGHT = 400;
+const CROSSING_WEIGHT = 60;
+const LENGTH_VARIANCE_WEIGHT = 10;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 /** The indexes of two different nodes. */
@@ -105,24 +108,27 @@ function getPenalty(
     const [source, target] = [points[sourceIndex], points[targetIndex]];
     return source && target ? [[source, target]] : [];
   });
-  const getShortfall = (distance: number, minimum: number) =>
+  const getProximityPenalty = (distance: number, minimum: number) =>
     Math.max(0, 1 - distance / minimum) ** 2;
   let penalty = (points[0]?.x ?? 0) / 30 + (points[1]?.y ?? 0) / 300;
   points.forEach((point, index) => {
     penalty +=
-      400 *
+      PROXIMITY_WEIGHT *
       getSum(points.slice(0, index), other =>
-        getShortfall(getDistance(point, other), 2.4 * nodeSize)
+        getProximityPenalty(getDistance(point, other), 2.4 * nodeSize)
       );
     for (const segment of segments) {
       if (segment.includes(point)) continue;
-      penalty += 400 * getShortfall(getSegmentDistance(point, segment), 1.3 * nodeSize);
+      penalty +=
+        PROXIMITY_WEIGHT * getProximityPenalty(getSegmentDistance(point, segment), 1.3 * nodeSize);
     }
   });
   const meanLength = getSum(segments, segment => getDistance(...segment)) / segments.length;
   segments.forEach((segment, index) => {
-    penalty += 10 * (getDistance(...segment) / meanLength - 1) ** 2;
-    penalty += 60 * segments.slice(0, index).filter(other => areCrossing(segment, other)).length;
+    penalty += LENGTH_VARIANCE_WEIGHT * (getDistance(...segment) / meanLength - 1) ** 2;
+    penalty +=
+      CROSSING_WEIGHT *
+      segments.slice(0, index).filter(other => areCrossing(segment, other)).length;
   });
   return penalty;
 }

@@ -1,6 +1,6 @@
 import { clamp, getMaximum } from '../collections';
 import type { GridDiagram, GridHeader } from '../model/types';
-import { areLabelsTouching } from './pointerLabels';
+import { areLabelsOverlapping } from './pointerLabels';
 import {
   CAPTION_HEIGHT,
   createCenteredLabel,
@@ -31,24 +31,15 @@ export const createGridLayout: LayoutFactory<GridDiagram> = (samples, width) => 
   const diagrams = samples.map(sample => sample.diagram);
   const allRows = diagrams.flatMap(diagram => diagram.rows);
   const allColumns = diagrams.flatMap(diagram => diagram.columnHeaders);
-  const rowCount = Math.max(
-    1,
-    getMaximum(diagrams, diagram => diagram.rows.length)
-  );
-  const columnCount = Math.max(
-    1,
-    getMaximum(diagrams, diagram => diagram.columnHeaders.length)
-  );
+  const rowCount = getMaximum(diagrams, diagram => diagram.rows.length, 1);
+  const columnCount = getMaximum(diagrams, diagram => diagram.columnHeaders.length, 1);
   const labelLength = getMaximum(allRows, row =>
     getMaximum(row.cells, cell => cell?.label.length ?? 0)
   );
-  const textLength = Math.max(
-    labelLength,
-    getMaximum(allColumns, header => header.label.length)
-  );
+  const textLength = getMaximum(allColumns, header => header.label.length, labelLength);
 
   const measureGutter = (getText: (header: GridHeader) => string) =>
-    Math.min(width / 4, measureText(getMaximum(allRows, row => getText(row.header).length)));
+    Math.min(width / 3, measureText(getMaximum(allRows, row => getText(row.header).length)));
   const pointerWidth = measureGutter(formatRowPointer);
   const headerWidth = measureGutter(header => header.label);
   const gutterWidth = pointerWidth + headerWidth + 8;
@@ -85,7 +76,7 @@ export const createGridLayout: LayoutFactory<GridDiagram> = (samples, width) => 
           { x, y: 0 },
           width
         );
-        if (previousPointer && areLabelsTouching(pointer, previousPointer)) return;
+        if (previousPointer && areLabelsOverlapping(pointer, previousPointer)) return;
         previousPointer = pointer;
         scene.labels.push(pointer);
       });

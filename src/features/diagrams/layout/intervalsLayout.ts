@@ -11,12 +11,12 @@ const BAR_GAP = 2;
 function assignLanes({ intervals }: IntervalsDiagram): number[] {
   const lanes: number[] = [];
   for (const { start, end } of intervals) {
-    const takenLanes = lanes.filter((_, index) => {
+    const occupiedLanes = lanes.filter((_, index) => {
       const other = intervals[index];
       return other && ((other.start < end && start < other.end) || other.start === start);
     });
     let lane = 0;
-    while (takenLanes.includes(lane)) lane += 1;
+    while (occupiedLanes.includes(lane)) lane += 1;
     lanes.push(lane);
   }
   return lanes;

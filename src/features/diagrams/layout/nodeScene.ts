@@ -27,7 +27,7 @@ const CORNERS = [
 ] as const;
 
 export type PositionedNode = DiagramNode & Rectangle;
-export type PositionedEdge = DiagramEdge & { curve: Curve };
+type PositionedEdge = DiagramEdge & { curve: Curve };
 
 export function createNodeBox({ key, label, mark, x, y, width, height }: PositionedNode): SceneBox {
   const fontSize = fitFontSize(label.length, width - 5, Math.min(VALUE_FONT_SIZE, height * 0.58));
@@ -62,10 +62,10 @@ function listAdjacentFrames(
   directions: readonly (readonly [number, number])[]
 ): Rectangle[] {
   const { x, y } = getCenter(node);
-  const reachX = (node.width + size.width) / 2 + gap;
-  const reachY = (node.height + size.height) / 2 + gap / 2;
+  const offsetX = (node.width + size.width) / 2 + gap;
+  const offsetY = (node.height + size.height) / 2 + gap / 2;
   return directions.map(([dx, dy]) =>
-    centerRectangle({ x: x + dx * reachX, y: y + dy * reachY }, size)
+    centerRectangle({ x: x + dx * offsetX, y: y + dy * offsetY }, size)
   );
 }
 
@@ -78,8 +78,8 @@ export function createNodeScene(
 ): Scene {
   const obstacles: Rectangle[] = [...nodes];
   const edgeObstacles = edges.map(edge => listCurveObstacles(edge.curve));
-  const claimFrame = (candidates: Rectangle[], lines = edgeObstacles): Rectangle => {
-    const avoided = [...obstacles, ...lines.flat()];
+  const allocateFrame = (candidates: Rectangle[], lines = edgeObstacles): Rectangle => {
+    const allObstacles = [...obstacles, ...lines.flat()];
     const frames = candidates.map(frame => ({
       ...frame,
       x: clamp(frame.x, 0, width - frame.width),
@@ -88,7 +88,7 @@ export function createNodeScene(
     // Rounding lets the order of the candidates, not floating-point error, settle a tie.
     const frame = findBest(
       frames,
-      candidate => -Math.round(getSum(avoided, other => getOverlapArea(candidate, other)))
+      candidate => -Math.round(getSum(allObstacles, other => getOverlapArea(candidate, other)))
     );
     if (!frame) throw new RangeError('candidates must not be empty');
     obstacles.push(frame);
@@ -103,7 +103,7 @@ export function createNodeScene(
       centerRectangle(getCurvePoint(curve, fraction), size)
     );
     const otherLines = edgeObstacles.filter((_, index) => index !== edgeIndex);
-    return { ...claimFrame(frames, otherLines), text, role: 'edge' as const };
+    return { ...allocateFrame(frames, otherLines), text, role: 'edge' as const };
   });
   const badges = nodes.flatMap(node => {
     if (!node.badge) return [];
@@ -113,7 +113,7 @@ export function createNodeScene(
       kind === 'tree' ? -2 : 0,
       kind === 'tree' ? [RIGHT] : CORNERS
     );
-    return createBadgeBox(node, claimFrame(frames));
+    return createBadgeBox(node, allocateFrame(frames));
   });
   const pointerLabels = nodes.flatMap(node => {
     if (node.pointerNames.length === 0) return [];
@@ -122,7 +122,7 @@ export function createNodeScene(
     const frames = POINTER_GAPS.flatMap(gap =>
       listAdjacentFrames(node, size, gap, [...SIDES, ...CORNERS])
     );
-    return { ...claimFrame(frames), text, role: 'pointer' as const };
+    return { ...allocateFrame(frames), text, role: 'pointer' as const };
   });
   return {
     boxes: [...nodes.map(createNodeBox), ...badges],

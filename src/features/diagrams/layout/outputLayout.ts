@@ -8,12 +8,7 @@ const LINE_PITCH = 16;
 export const createOutputLayout: LayoutFactory<RowsDiagram> = (samples, width) => ({
   minWidth: Infinity,
   minHeight: LINE_PITCH,
-  maxHeight:
-    LINE_PITCH *
-    Math.max(
-      1,
-      getMaximum(samples, sample => sample.diagram.rows.length)
-    ),
+  maxHeight: LINE_PITCH * getMaximum(samples, sample => sample.diagram.rows.length, 1),
   createScene: ({ rows }, height) => {
     const labels = rows
       .slice(-Math.floor(height / LINE_PITCH))

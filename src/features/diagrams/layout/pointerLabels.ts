@@ -14,10 +14,10 @@ function createPointerLabel(
   slotWidth: number,
   sceneWidth: number
 ): SceneLabel {
-  const overhang =
+  const overflowWidth =
     arrow === '↑' && measureText(name.length + 1) <= slotWidth ? 0 : measureText(name.length);
-  const isNameFirst = arrow === '→' || x + overhang + LABEL_MARGIN > sceneWidth;
-  const center = { x: x + (isNameFirst ? -overhang : overhang) / 2, y };
+  const isNameFirst = arrow === '→' || x + overflowWidth + LABEL_MARGIN > sceneWidth;
+  const center = { x: x + (isNameFirst ? -overflowWidth : overflowWidth) / 2, y };
   return createCenteredLabel(
     isNameFirst ? name + arrow : arrow + name,
     'pointer',
@@ -35,13 +35,13 @@ export function stackPointerLabels(
   const labels: SceneLabel[] = [];
   for (const anchor of anchors) {
     const label = createPointerLabel(anchor, slotWidth, sceneWidth);
-    while (labels.some(other => areLabelsTouching(label, other))) label.y += CAPTION_HEIGHT;
+    while (labels.some(other => areLabelsOverlapping(label, other))) label.y += CAPTION_HEIGHT;
     labels.push(label);
   }
   return labels;
 }
 
-export function areLabelsTouching(label: SceneLabel, other: SceneLabel): boolean {
+export function areLabelsOverlapping(label: SceneLabel, other: SceneLabel): boolean {
   const padded = { ...label, x: label.x - LABEL_MARGIN, width: label.width + 2 * LABEL_MARGIN };
   return getOverlapArea(padded, other) > 1;
 }

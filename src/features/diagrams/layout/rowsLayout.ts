@@ -37,10 +37,7 @@ export function createRowsLayout(
   isStack: boolean
 ): Layout<RowsDiagram> {
   const allRows = samples.flatMap(sample => sample.diagram.rows);
-  const rowCount = Math.max(
-    1,
-    getMaximum(samples, sample => sample.diagram.rows.length)
-  );
+  const rowCount = getMaximum(samples, sample => sample.diagram.rows.length, 1);
   const pointerLength = isStack ? 0 : 1;
   const gutterWidth =
     measureText(getMaximum(allRows, row => row.caption.length) + pointerLength) + 6;

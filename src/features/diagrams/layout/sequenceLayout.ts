@@ -1,6 +1,7 @@
 import { clamp, getMaximum } from '../collections';
-import type { SequenceCell, SequenceDiagram } from '../model/types';
-import { areLabelsTouching, stackPointerLabels, type PointerAnchor } from './pointerLabels';
+import type { SequenceDiagram } from '../model/types';
+import { createBarScale, findBaseCells, splitBar } from './bars';
+import { areLabelsOverlapping, stackPointerLabels, type PointerAnchor } from './pointerLabels';
 import {
   CAPTION_HEIGHT,
   createCenteredLabel,
@@ -17,28 +18,9 @@ const MAX_CELL_HEIGHT = 40;
 const MIN_PITCH = 22;
 const MAX_CELL_PITCH = 46;
 const MAX_BAR_PITCH = 64;
-const MIN_BAR_HEIGHT = 22;
 const MIN_CHART_HEIGHT = 44;
 const MAX_CHART_HEIGHT = 190;
 const CAPTION_GAP = 2;
-
-/** Returns a function that gives a bar's top and height in a chart of `chartHeight`. */
-function createBarScale(cells: readonly SequenceCell[]) {
-  const finiteValues = cells.map(cell => cell.magnitude ?? 0).filter(Number.isFinite);
-  const getExtent = (sign: number) => {
-    const extent = getMaximum(finiteValues, value => sign * value);
-    return cells.some(cell => cell.magnitude === sign * Infinity) ? extent * 1.25 || 1 : extent;
-  };
-  const [positiveExtent, negativeExtent] = [getExtent(1), getExtent(-1)];
-  return (magnitude: number, chartHeight: number) => {
-    const flexibleHeight = chartHeight - MIN_BAR_HEIGHT * (negativeExtent > 0 ? 2 : 1);
-    const getHeight = (extent: number) =>
-      MIN_BAR_HEIGHT + flexibleHeight * (extent / (positiveExtent + negativeExtent) || 0);
-    const baseline = getHeight(positiveExtent);
-    const height = getHeight(Math.abs(clamp(magnitude, -negativeExtent, positiveExtent)));
-    return { y: magnitude < 0 ? baseline : baseline - height, height };
-  };
-}
 
 /** Cells that wrap into rows, or bars if `prefersBars` and the numbers fit on one row. */
 export function createSequenceLayout(
@@ -47,15 +29,13 @@ export function createSequenceLayout(
   prefersBars: boolean
 ): Layout<SequenceDiagram> {
   const allCells = samples.flatMap(sample => sample.diagram.cells);
-  const maxCount = Math.max(
-    1,
-    getMaximum(samples, ({ diagram }) => diagram.alignment?.columnCount ?? diagram.cells.length)
+  const maxCount = getMaximum(
+    samples,
+    ({ diagram }) => diagram.alignment?.columnCount ?? diagram.cells.length,
+    1
   );
   const labelLength = getMaximum(allCells, cell => cell.label.length);
-  const textLength = Math.max(
-    labelLength,
-    getMaximum(allCells, cell => cell.caption.length)
-  );
+  const textLength = getMaximum(allCells, cell => cell.caption.length, labelLength);
   const minPitch = Math.max(MIN_PITCH, measureText(textLength) + 10);
   const rowCount = Math.ceil(maxCount / Math.max(1, Math.floor(width / minPitch)));
   const columnCount = Math.ceil(maxCount / rowCount);
@@ -65,6 +45,7 @@ export function createSequenceLayout(
   const cellWidth = pitch - clamp(pitch / 9, 2, 6);
   const fontSize = fitFontSize(labelLength, cellWidth - 6);
   const scaleBar = createBarScale(allCells);
+  const baseCells = isChart ? findBaseCells(samples) : [];
 
   const getCenterX = (index: number, { alignment }: SequenceDiagram) => {
     const offset = alignment && rowCount === 1 ? alignment.offset : 0;
@@ -77,17 +58,10 @@ export function createSequenceLayout(
       names: string[],
       index: number,
       shift = 0
-    ) =>
-      names.length > 0
-        ? [
-            {
-              arrow,
-              name: names.join(','),
-              x: getCenterX(index, diagram) + shift,
-              y: getTop(index),
-            },
-          ]
-        : [];
+    ) => {
+      const x = getCenterX(index, diagram) + shift;
+      return names.length > 0 ? [{ arrow, name: names.join(','), x, y: getTop(index) }] : [];
+    };
     const { cells, pointerNamesBefore, pointerNamesAfter } = diagram;
     const anchors = [
       ...cells.flatMap((cell, index) => createAnchors('↑', cell.pointerNames, index)),
@@ -123,20 +97,29 @@ export function createSequenceLayout(
       const getTop = (index: number) => getRowIndex(index) * rowHeight + keyHeight;
       const getCaptionTop = (index: number) => getTop(index) + bodyHeight + CAPTION_GAP;
 
-      const boxes = diagram.cells.map(({ key, label, mark, magnitude }, index): SceneBox => ({
-        key,
-        mark,
-        fontSize,
-        label: fitText(label, cellWidth, fontSize),
-        x: getCenterX(index, diagram) - cellWidth / 2,
-        width: cellWidth,
-        ...(hasBars
-          ? scaleBar(magnitude ?? 0, bodyHeight)
-          : { y: getTop(index), height: bodyHeight }),
-        radius: Math.min(8, cellWidth / 4, bodyHeight / 4),
-        labelPosition: hasBars ? 'bottom' : undefined,
-        isAnimated: diagram.hasSwaps,
-      }));
+      const boxes = diagram.cells.flatMap(({ key, label, mark, magnitude }, index) => {
+        const box: SceneBox = {
+          key,
+          mark,
+          fontSize,
+          label: fitText(label, cellWidth, fontSize),
+          x: getCenterX(index, diagram) - cellWidth / 2,
+          width: cellWidth,
+          ...(hasBars
+            ? scaleBar(magnitude ?? 0, bodyHeight)
+            : { y: getTop(index), height: bodyHeight }),
+          radius: Math.min(8, cellWidth / 4, bodyHeight / 4),
+          labelPosition: hasBars ? 'bottom' : undefined,
+          isAnimated: diagram.hasSwaps,
+        };
+        const baseCell = baseCells[index];
+        if (!hasBars || !baseCell) return box;
+        const baseMagnitude = baseCell.magnitude ?? 0;
+        const increase = (magnitude ?? 0) - baseMagnitude;
+        return increase > 0
+          ? splitBar(box, baseCell.label, scaleBar(baseMagnitude, bodyHeight).height, increase)
+          : box;
+      });
       if (boxes.length === 0) boxes.push(createEmptyBox(keyHeight + bodyHeight));
       const pointerLabels = listPointerLabels(
         diagram,
@@ -154,7 +137,8 @@ export function createSequenceLayout(
           );
         })
         .filter(
-          caption => caption.text && !pointerLabels.some(label => areLabelsTouching(label, caption))
+          caption =>
+            caption.text && !pointerLabels.some(label => areLabelsOverlapping(label, caption))
         );
       return { boxes, labels: [...captions, ...pointerLabels], edges: [] };
     },

@@ -54,10 +54,7 @@ export const createTreeLayout: LayoutFactory<NodeDiagram> = (samples, width) => 
     return forest;
   };
   const forests = diagrams.map(getForest);
-  const maxLevelCount = Math.max(
-    1,
-    getMaximum(forests, forest => forest.levelCount)
-  );
+  const maxLevelCount = getMaximum(forests, forest => forest.levelCount, 1);
   const maxForestWidth = getMaximum(forests, forest => forest.width);
   const levelGap = largest?.isDirected ? ARROW_LEVEL_GAP : MIN_LEVEL_GAP;
   const margin = allNodes.some(node => node.pointerNames.length > 0) ? POINTER_MARGIN : 0;
@@ -76,9 +73,9 @@ export const createTreeLayout: LayoutFactory<NodeDiagram> = (samples, width) => 
         Math.min(1, width / forestWidth),
         MAX_SPREAD
       );
-      const roomySize = ((height + levelGap) / levelCount - levelGap) * 0.9;
+      const preferredSize = ((height + levelGap) / levelCount - levelGap) * 0.9;
       const nodeSize = Math.min(
-        clamp(roomySize, MIN_NODE_SIZE, MAX_NODE_SIZE),
+        clamp(preferredSize, MIN_NODE_SIZE, MAX_NODE_SIZE),
         MIN_NODE_SIZE * Math.max(1, spread)
       );
       const levelPitch = (height - nodeSize) / Math.max(1, levelCount - 1);

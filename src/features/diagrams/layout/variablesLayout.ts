@@ -22,13 +22,13 @@ interface Density {
   maxHistoryWidth: number;
 }
 
-const ROOMY: Density = { boxHeight: 42, maxHistoryWidth: Infinity };
-const TIGHT: Density = { boxHeight: 22, maxHistoryWidth: 0 };
+const LOWEST_DENSITY: Density = { boxHeight: 42, maxHistoryWidth: Infinity };
+const HIGHEST_DENSITY: Density = { boxHeight: 22, maxHistoryWidth: 0 };
 const DENSITIES = [
-  ROOMY,
+  LOWEST_DENSITY,
   { boxHeight: 30, maxHistoryWidth: 105 },
   { boxHeight: 24, maxHistoryWidth: 52 },
-  TIGHT,
+  HIGHEST_DENSITY,
 ];
 
 function measurePreviousValues({ previousLabels }: VariableCell): number {
@@ -132,7 +132,7 @@ export const createVariablesLayout: LayoutFactory<VariablesDiagram> = (samples, 
     maxHeight: Math.max(...heights),
     createScene: (diagram, height) => {
       const density = DENSITIES[heights.findIndex(requiredHeight => requiredHeight <= height)];
-      return drawScopes(diagram, density ?? TIGHT).scene;
+      return drawScopes(diagram, density ?? HIGHEST_DENSITY).scene;
     },
   };
 };

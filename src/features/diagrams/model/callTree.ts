@@ -2,7 +2,6 @@ import { hasKind, isObjectValue, type Call, type NamedValue, type Value } from '
 
 import type { StepContext } from '../analysis/stepContext';
 import { removeDuplicates } from '../collections';
-
 import { formatLabel, truncateText } from './labels';
 import type { Mark, NodeDiagram } from './types';
 
@@ -10,14 +9,14 @@ const MAX_CALL_LABEL_LENGTH = 30;
 /** A longer list that is only reordered makes too wide a label. */
 const MAX_SHORT_LIST_LENGTH = 3;
 
-export interface CallTreeEntry {
+interface CallTreeEntry {
   call: Call;
   parentId: number | undefined;
   label: string;
   returnedLabel: string;
 }
 
-export interface CallTree {
+interface CallTree {
   title: string;
   parameterNames: string[];
   entries: CallTreeEntry[];
@@ -31,26 +30,27 @@ function formatArgument(value: Value): string {
 
 /** The parameters that tell calls apart: a list or string that varies, or else the scalars that do. */
 function selectParameters(argumentLists: NamedValue[][]): string[] {
-  const listVarying = (measure: (value: Value) => unknown) =>
+  const listVaryingParameters = (measure: (value: Value) => unknown) =>
     (argumentLists[0] ?? [])
       .filter((_, index) => {
         const measures = argumentLists.map(args => measure(args[index]?.value ?? null));
         return removeDuplicates(measures).length > 1;
       })
       .map(argument => argument.name);
-  const [collectionName] = listVarying(value => {
+  const [collectionName] = listVaryingParameters(value => {
     if (!hasKind(value, 'list')) return typeof value === 'string' && value.length;
     return value.items.length <= MAX_SHORT_LIST_LENGTH ? formatArgument(value) : value.items.length;
   });
-  return collectionName ? [collectionName] : listVarying(value => isObjectValue(value) || value);
+  return collectionName
+    ? [collectionName]
+    : listVaryingParameters(value => isObjectValue(value) || value);
 }
 
 /** `calls` are those of one recursive definition, in order. */
 export function createCallTree(calls: readonly Call[]): CallTree {
-  const argumentLists = calls.map(call => call.args);
-  const names = selectParameters(argumentLists);
+  const names = selectParameters(calls.map(call => call.args));
   const entries = calls.map((call, index) => {
-    const shownArguments = (argumentLists[index] ?? []).filter(({ name }) => names.includes(name));
+    const shownArguments = call.args.filter(({ name }) => names.includes(name));
     const label = shownArguments.map(({ value }) => formatArgument(value)).join(',');
     const { returnValue } = call;
     const result = returnValue === undefined ? '' : formatArgument(returnValue);
@@ -92,12 +92,12 @@ export function buildCallTree({ title, entries }: CallTree, context: StepContext
   const edges = entries
     .filter(entry => entry.parentId !== undefined)
     .map(entry => {
-      const restingMark: Mark = getMark(entry) === 'excluded' ? 'excluded' : 'none';
+      const defaultMark: Mark = getMark(entry) === 'excluded' ? 'excluded' : 'none';
       return {
         sourceId: String(entry.parentId),
         targetId: String(entry.call.id),
         label: '',
-        mark: isRunning(entry) ? ('current' as const) : restingMark,
+        mark: isRunning(entry) ? ('current' as const) : defaultMark,
       };
     });
   return { kind: 'tree', title, nodes, edges, isDirected: false };

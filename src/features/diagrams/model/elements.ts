@@ -1,7 +1,8 @@
 import { hasKind, isObjectValue, type MapEntry, type Value } from '@/lib/pseudocode';
 
+import { getContainerId, type ElementReference } from '../analysis/containers';
 import type { Axis } from '../analysis/indexVariables';
-import { getContainerId, type ElementReference, type Pointer } from '../analysis/pointers';
+import type { Pointer } from '../analysis/pointers';
 import type { StepContext } from '../analysis/stepContext';
 import { removeDuplicates } from '../collections';
 import type { Mark } from './types';
@@ -52,7 +53,7 @@ export function listPointerNames(pointers: readonly Pointer[], key: Value): stri
   return removeDuplicates(matches.map(pointer => pointer.name));
 }
 
-export interface Page {
+interface Page {
   entries: readonly MapEntry[];
   /** Says which part is shown; empty if all is. */
   note: string;

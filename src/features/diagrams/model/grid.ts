@@ -56,7 +56,8 @@ function listColumns(rows: readonly MapEntry[]): readonly MapEntry[] {
 export function buildGrid(
   { title, value: grid }: ResolvedGroup,
   context: StepContext,
-  isAssigned: AssignmentLookup
+  isAssigned: AssignmentLookup,
+  columnNames: readonly string[]
 ): GridDiagram {
   const rowPointers = listPointersInto(context, grid, 0);
   const rowPage = selectPage(listEntries(grid), listFocusKeys(context, grid), MAX_GRID_SIDE);
@@ -77,7 +78,7 @@ export function buildGrid(
 
   const hasSinglePosition = rowPointers.length === 1 && columnPointers.length === 1;
   const columnHeaders = columnPage.entries.map(({ key }) => ({
-    label: formatColumnHeader(key),
+    label: (typeof key === 'bigint' && columnNames[Number(key)]) || formatColumnHeader(key),
     pointerNames: listPointerNames(columnPointers, key),
   }));
   const rows = rowPage.entries.map(row => {
@@ -93,11 +94,11 @@ export function buildGrid(
         isAssigned(row.value, key, context.stepIndex) && !BLANK_VALUES.includes(entry.value)
           ? 'filled'
           : 'none';
-      const restingMark = isPointedAt ? 'referenced' : storedMark;
+      const defaultMark = isPointedAt ? 'referenced' : storedMark;
       return {
         key: String(columnIndex),
         label: formatLabel(entry.value),
-        mark: isRowWritten ? 'written' : (getAccessMark(context, row.value, key) ?? restingMark),
+        mark: isRowWritten ? 'written' : (getAccessMark(context, row.value, key) ?? defaultMark),
         pointerNames: [],
       };
     });

@@ -5,9 +5,7 @@ import { findValue } from '../analysis/scopeStates';
 import { listEntries } from './elements';
 import { formatLabel, joinTitle } from './labels';
 import { buildSequence } from './sequence';
-import type { NodeDiagram } from './types';
-
-export const MAX_NODE_COUNT = 31;
+import type { Mark, NodeDiagram } from './types';
 
 /** In heap sort, the heap is the part of the list before a `size` parameter or up to `end`. */
 function findHeapSize({ scopes: [scope], pointers }: StepContext): number {
@@ -26,12 +24,16 @@ export function buildHeapTree(
   rootIndex: number
 ): NodeDiagram {
   const heapSize = rootIndex === 0 ? findHeapSize(context) : Infinity;
+  const getMark = (cellMark: Mark, index: number): Mark => {
+    if (index >= heapSize) return 'completed';
+    return cellMark === 'excluded' ? 'none' : cellMark;
+  };
   const nodes = buildSequence(group, context, swaps)
     .cells.slice(rootIndex)
     .map((cell, index) => ({
       ...cell,
       id: String(index),
-      mark: index >= heapSize ? 'completed' : cell.mark === 'excluded' ? 'none' : cell.mark,
+      mark: getMark(cell.mark, index),
     }));
   const edges = nodes.slice(1).map((node, index) => ({
     sourceId: String(Math.floor(index / 2)),

@@ -16,11 +16,11 @@ import {
 import { listVisibleBindings } from '../analysis/scopeStates';
 import type { StepContext } from '../analysis/stepContext';
 import { getAccessMark, listEntries } from './elements';
-import { MAX_NODE_COUNT } from './implicitTrees';
+import { MAX_TREE_NODE_COUNT } from './limits';
 import { formatLabel, joinTitle } from './labels';
 import type { DiagramEdge, DiagramNode, Mark, NodeDiagram } from './types';
 
-export type LinkedKind = 'chain' | 'tree';
+type LinkedKind = 'chain' | 'tree';
 
 const MAX_CHAIN_LENGTH = 14;
 
@@ -84,17 +84,18 @@ function buildNode(
   const dataFields = listDataFields(record);
   const [labelField, badgeField] = listShownFields(record);
   const getFieldMark = (name: string) => getAccessMark(context, record, name);
-  const isHeldByCall = context.scopes.some(
+  const isReferencedByCall = context.scopes.some(
     scope => scope.frameId !== null && scope.bindings.some(({ value }) => value === record)
   );
+  const hasTrueFlag = dataFields.some(field => field.value === true);
   const marks: (Mark | null | false)[] = [
     ...dataFields.filter(field => field !== badgeField).map(field => getFieldMark(field.name)),
     context.variableWrites.some(write => pointerNames.includes(write.name)) && 'current',
-    dataFields.some(field => field.value === true) && 'completed',
-    (pointerNames.length > 0 || isHeldByCall) && 'referenced',
+    hasTrueFlag && 'completed',
+    (pointerNames.length > 0 || isReferencedByCall) && 'referenced',
   ];
   const labelValue = labelField?.value ?? incomingKey;
-  const flagLabel = dataFields.some(field => field.value === true) ? '✓' : '';
+  const flagLabel = hasTrueFlag ? '✓' : '';
   return {
     id: String(record.id),
     key: String(record.id),
@@ -121,7 +122,7 @@ function createTitle(records: readonly RecordValue[]): string {
 
 /** Every chain or tree record that any frame can reach, or null if there is none. */
 export function buildLinkedRecords(context: StepContext, kind: LinkedKind): NodeDiagram | null {
-  const maxCount = kind === 'tree' ? MAX_NODE_COUNT : MAX_CHAIN_LENGTH;
+  const maxCount = kind === 'tree' ? MAX_TREE_NODE_COUNT : MAX_CHAIN_LENGTH;
   const values = context.scopes
     .slice()
     .reverse()

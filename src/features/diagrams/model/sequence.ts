@@ -1,6 +1,7 @@
 import { hasKind, type Value } from '@/lib/pseudocode';
 
-import { getContainerId, type Pointer } from '../analysis/pointers';
+import { getContainerId } from '../analysis/containers';
+import type { Pointer } from '../analysis/pointers';
 import type { StepContext } from '../analysis/stepContext';
 import { traceOriginalIndexes, type Swap } from '../analysis/swaps';
 import type { ResolvedGroup } from '../analysis/variableGroups';
@@ -68,11 +69,11 @@ export function buildSequence(
   const cells = entries.map(({ key, value }, offset) => {
     const index = firstIndex + offset;
     const isExcluded = range !== null && (index < range.low || index > range.high);
-    const restingMark = value === true ? 'filled' : 'none';
+    const defaultMark = value === true ? 'filled' : 'none';
     return {
       key: String(getOriginalIndex(index)),
       label: formatLabel(value),
-      mark: getAccessMark(context, container, key) ?? (isExcluded ? 'excluded' : restingMark),
+      mark: getAccessMark(context, container, key) ?? (isExcluded ? 'excluded' : defaultMark),
       pointerNames: listPointerNames(pointers, key),
       caption: captionKind === 'none' ? '' : formatLabel(key),
       magnitude: getMagnitude(value),

@@ -14,7 +14,7 @@ const MAX_VALUE_LENGTH = 30;
 const MAX_SHOWN_FRAME_COUNT = 3;
 
 /** For each variable of each frame, the indexes of the steps that assign it. */
-export type WriteHistory = ReadonlyMap<string, number[]>;
+type WriteHistory = ReadonlyMap<string, number[]>;
 
 export function createWriteHistory(run: Run): WriteHistory {
   const history = new Map<string, number[]>();
@@ -62,7 +62,7 @@ export function buildVariables(
           index => index <= stepIndex
         );
         const isVisible = scope === scopes[0] || (frameId === null && !localNames.includes(name));
-        const restingMark = isVisible && readNames.includes(name) ? 'read' : 'none';
+        const defaultMark = isVisible && readNames.includes(name) ? 'read' : 'none';
         const globalAlias =
           isObjectValue(value) && scopes.at(-1)?.bindings.find(binding => binding.value === value);
         return {
@@ -72,7 +72,7 @@ export function buildVariables(
               ? `${name} = ${globalAlias.name}`
               : name,
           label: formatVariable(value),
-          mark: writeIndexes.at(-1) === stepIndex ? 'written' : restingMark,
+          mark: writeIndexes.at(-1) === stepIndex ? 'written' : defaultMark,
           pointerNames: [],
           previousLabels: writeIndexes
             .slice(-MAX_PREVIOUS_VALUE_COUNT - 1, -1)

@@ -1,10 +1,11 @@
 import { clamp, getMaximum, getSum } from '../collections';
 import type { Size } from '../layout/geometry';
+import { CHIP_HEIGHT, CHIP_ROW_PITCH } from './chips';
 import type { Panel } from './panel';
 
 export const TITLE_HEIGHT = 16;
 export const PANEL_ROW_GAP = 4;
-export const PANEL_COLUMN_GAP = 12;
+const PANEL_COLUMN_GAP = 12;
 /** The first panel keeps this fraction of its height range before another panel is admitted. */
 const PRIMARY_HEIGHT_SHARE = 0.22;
 
@@ -12,7 +13,7 @@ export interface PanelFrame extends Size {
   panel: Panel;
 }
 
-export interface Arrangement {
+interface Arrangement {
   /** Rows of one or two panels, above the chips. They fit the visible area if they can. */
   visibleRows: PanelFrame[][];
   overflowRows: PanelFrame[][];
@@ -77,12 +78,27 @@ function findPacking(panels: readonly Panel[], { width, height }: Size): PanelRo
   return undefined;
 }
 
-/** `area` excludes the first row of chips; further rows get `extraChipHeight` if it is spare. */
+/**
+ * How much of `remainingHeight` the chips get after their first row. A second row may shrink the
+ * panels to their least height, and a third to a third of their `heightRange`. Further rows scroll.
+ */
+function getExtraChipHeight(chipRowCount: number, remainingHeight: number, heightRange: number) {
+  if (chipRowCount >= 3 && remainingHeight - 2 * CHIP_ROW_PITCH >= heightRange / 3) {
+    return 2 * CHIP_ROW_PITCH;
+  }
+  return chipRowCount >= 2 && remainingHeight >= CHIP_ROW_PITCH ? CHIP_ROW_PITCH : 0;
+}
+
+/** Shares `visibleArea` between `panels` and `chipRowCount` rows of chips. */
 export function arrangePanels(
   panels: readonly Panel[],
-  area: Size,
-  extraChipHeight: number
+  visibleArea: Size,
+  chipRowCount: number
 ): Arrangement {
+  const area = {
+    ...visibleArea,
+    height: visibleArea.height - (chipRowCount > 0 ? CHIP_HEIGHT : 0),
+  };
   const visiblePanels = panels.slice(0, 1);
   const overflowPanels: Panel[] = [];
   let isFull = false;
@@ -92,10 +108,12 @@ export function arrangePanels(
     else if (panel.overflow === 'below') overflowPanels.push(panel);
   }
   const rows = findPacking(visiblePanels, area) ?? packRows(visiblePanels, area.width);
-  const spareHeight = area.height - measureRows(rows);
-  const panelHeight = spareHeight - (spareHeight >= extraChipHeight ? extraChipHeight : 0);
+  const remainingHeight = area.height - measureRows(rows);
+  const heightRange = getSum(rows, getHeightRange);
+  const panelHeight =
+    remainingHeight - getExtraChipHeight(chipRowCount, remainingHeight, heightRange);
   return {
-    visibleRows: sizeRows(rows, clamp(panelHeight / (getSum(rows, getHeightRange) || 1), 0, 1)),
+    visibleRows: sizeRows(rows, clamp(panelHeight / (heightRange || 1), 0, 1)),
     overflowRows: sizeRows(packRows(overflowPanels, area.width), 0.5),
   };
 }

@@ -1,4 +1,4 @@
-import { formatValue, hasKind, isObjectValue, summarizeValue, type Value } from '@/lib/pseudocode';
+import { isObjectValue } from '@/lib/pseudocode';
 
 import { isLinkedRecord } from '../analysis/linkFields';
 import { listVisibleBindings, type Binding } from '../analysis/scopeStates';
@@ -7,17 +7,15 @@ import { resolveGroup } from '../analysis/variableGroups';
 import { getMaximum } from '../collections';
 import { wrapItems } from '../layout/geometry';
 import { measureText } from '../layout/scene';
-import { listEntries } from '../model/elements';
-import { formatLabel, removeQuotes, truncateText } from '../model/labels';
+import { formatChipText } from '../model/chipText';
 import type { Panel } from './panel';
 
 export const CHIP_HEIGHT = 22;
 export const CHIP_GAP = 4;
+export const CHIP_ROW_PITCH = CHIP_HEIGHT + CHIP_GAP;
 export const CHIP_PADDING = 7;
 export const CHIP_FONT_SIZE = 12;
 export const LEGEND_MARKER = '● ';
-const MAX_CHIP_VALUE_LENGTH = 100;
-const MAX_CHIP_DEPTH = 2;
 const FRONTIER_NAME = /queue|stack|heap|frontier|open/;
 
 export interface VariableChip {
@@ -31,24 +29,6 @@ export interface VariableChip {
   minWidth: number;
 }
 
-/** `formatValue`, except that a linked record, which has its own diagram, is only named. */
-function formatChipValue(value: Value, depth = 0): string {
-  if (isLinkedRecord(value)) return formatLabel(value);
-  if (hasKind(value, 'record')) return summarizeValue(value);
-  const isFlat = !isObjectValue(value) || value.kind === 'set';
-  if (isFlat || depth >= MAX_CHIP_DEPTH || (hasKind(value, 'tuple') && value.items.length === 1)) {
-    return formatValue(value, { maxLength: MAX_CHIP_VALUE_LENGTH });
-  }
-  let text = '';
-  for (const entry of listEntries(value)) {
-    const key = value.kind === 'map' ? `${formatValue(entry.key)}: ` : '';
-    text += `${text && ', '}${key}${formatChipValue(entry.value, depth + 1)}`;
-    if (text.length > MAX_CHIP_VALUE_LENGTH) break;
-  }
-  const [opening, closing] = { list: '[]', tuple: '()', map: '{}' }[value.kind];
-  return truncateText(`${opening}${text}${closing}`, MAX_CHIP_VALUE_LENGTH);
-}
-
 /** A queue, stack or heap comes first and other collections last, since chips can overflow. */
 function getRank({ name, value }: Binding): number {
   if (!isObjectValue(value)) return 1;
@@ -60,26 +40,26 @@ function listChips(context: StepContext, panels: readonly Panel[]): VariableChip
   const groups = panels.flatMap(panel => panel.group ?? []);
   const drawnValues = groups.map(group => resolveGroup(group, context)?.value);
   const overlays = panels[0]?.findOverlays?.(context);
-  const isDrawn = (binding: Binding) =>
-    groups.some(
-      group =>
-        group.variableIds.includes(binding.variableId) &&
-        binding.value === resolveGroup(group, context)?.value
-    ) ||
-    overlays?.nodeVariables.includes(binding) ||
-    (overlays &&
-      typeof binding.value === 'string' &&
-      context.scopes[0]?.staleNames.includes(binding.name)) ||
-    isLinkedRecord(binding.value) ||
-    (isObjectValue(binding.value) &&
-      [...drawnValues, overlays?.distances?.value].includes(binding.value));
+  const isOnGraph = (binding: Binding) => {
+    if (!overlays) return false;
+    const { name, value } = binding;
+    const isStaleNode = typeof value === 'string' && context.scopes[0]?.staleNames.includes(name);
+    return (
+      isStaleNode || overlays.nodeVariables.includes(binding) || value === overlays.distances?.value
+    );
+  };
+  const hasPanel = ({ variableId, value }: Binding) => {
+    if (isObjectValue(value)) return isLinkedRecord(value) || drawnValues.includes(value);
+    // Equal strings are not aliases, so a string's variable must belong to the group.
+    return groups.some(
+      (group, index) => group.variableIds.includes(variableId) && value === drawnValues[index]
+    );
+  };
   return listVisibleBindings(context.scopes)
-    .filter(binding => !isDrawn(binding))
+    .filter(binding => !hasPanel(binding) && !isOnGraph(binding))
     .sort((first, second) => getRank(first) - getRank(second))
     .map(({ variableId, name, value }) => {
-      const text = isObjectValue(value)
-        ? removeQuotes(formatChipValue(value))
-        : formatChipValue(value);
+      const text = formatChipText(value);
       const isLegend = value === overlays?.visited?.value || value === overlays?.selection?.value;
       const length = name.length + 1 + text.length + (isLegend ? LEGEND_MARKER.length : 0);
       return {

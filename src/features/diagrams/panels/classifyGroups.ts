@@ -1,17 +1,19 @@
 import { getChildValues, hasKind, isObjectValue, type Value } from '@/lib/pseudocode';
 
 import { isLinkedRecord } from '../analysis/linkFields';
-import { getContainerId } from '../analysis/pointers';
+import { getContainerId } from '../analysis/containers';
 import type { RunProfile } from '../analysis/runProfile';
 import type { VariableGroup } from '../analysis/variableGroups';
 import { findBest, getSum, removeDuplicates } from '../collections';
-import { MAX_NODE_COUNT } from '../model/implicitTrees';
+import { MAX_TREE_NODE_COUNT } from '../model/limits';
 import { MAX_INTERVAL_COUNT, parseInterval } from '../model/intervals';
 import { getMagnitude } from '../model/labels';
 import { parseGraph } from '../model/parseGraph';
 
 const MAX_PEG_COUNT = 5;
 const MAX_DISC_SIZE = 12;
+/** A shorter tuple fits in one cell. */
+const MIN_TUPLE_ROW_LENGTH = 3;
 
 export type Shape =
   'graph' | 'heap' | 'forest' | 'towers' | 'grid' | 'intervals' | 'numbers' | 'cells' | 'text';
@@ -46,7 +48,7 @@ function isTowers(value: Value): boolean {
   );
 }
 
-function mentionsIntervals({ analyses }: RunProfile): boolean {
+function hasIntervalLoop({ analyses }: RunProfile): boolean {
   return [...analyses.values()].some(({ loops }) =>
     loops.some(({ targetNames }) => targetNames.length === 2 && targetNames.includes('start'))
   );
@@ -62,13 +64,20 @@ function isNested(value: Value, largestValues: readonly Value[]): boolean {
   );
 }
 
+/** True for a list of long tuples that the program builds from empty and then traverses. */
+function isTupleTable({ values, isTraversed }: VariableGroup, rows: readonly Value[]): boolean {
+  const isLongTuple = (row: Value) =>
+    hasKind(row, 'tuple') && row.items.length >= MIN_TUPLE_ROW_LENGTH;
+  return isTraversed && listChildren(values[0] ?? null).length === 0 && rows.every(isLongTuple);
+}
+
 function findShape(group: VariableGroup, value: Value, profile: RunProfile): Shape {
   if (typeof value === 'string') return group.isTraversed ? 'cells' : 'text';
   const children = listChildren(value);
   if (hasKind(value, 'tuple')) return 'text';
   if (children.length === 0) return 'cells';
   if (isGraph(group, value)) return 'graph';
-  if (children.length <= MAX_NODE_COUNT) {
+  if (children.length <= MAX_TREE_NODE_COUNT) {
     if (hasKind(value, 'list') && group.heapRootIndex !== undefined) return 'heap';
     const isParentTable = group.names.some(name => /(^|\.)parents?$/.test(name));
     if (isParentTable && !children.some(isObjectValue)) return 'forest';
@@ -78,10 +87,10 @@ function findShape(group: VariableGroup, value: Value, profile: RunProfile): Sha
     typeof child === 'string' || hasKind(child, 'tuple')
       ? group.hasColumnIndex
       : isObjectValue(child) && child.kind !== 'set' && !isLinkedRecord(child);
-  if (children.every(isRow)) return 'grid';
+  if (children.every(isRow) || isTupleTable(group, children)) return 'grid';
   if (!hasKind(value, 'list')) return 'cells';
   if (children.length <= MAX_INTERVAL_COUNT && children.every(parseInterval)) {
-    return mentionsIntervals(profile) ? 'intervals' : 'cells';
+    return hasIntervalLoop(profile) ? 'intervals' : 'cells';
   }
   return children.every(child => getMagnitude(child) !== null) ? 'numbers' : 'cells';
 }

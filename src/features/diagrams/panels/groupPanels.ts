@@ -76,17 +76,26 @@ export function createImplicitTreePanel(profile: RunProfile, group: ClassifiedGr
   return createGroupPanel(profile, group, buildTree, createTreeLayout, { overflow: 'below' });
 }
 
+/** The variables into which a FOR EACH loop unpacks the group's rows. */
+function findColumnNames({ analyses }: RunProfile, { names }: ClassifiedGroup): string[] {
+  const unpackingLoop = [...analyses.values()]
+    .flatMap(analysis => analysis.loops)
+    .find(loop => loop.targetNames.length > 1 && names.some(name => name === loop.iterablePath));
+  return unpackingLoop?.targetNames ?? [];
+}
+
 export function createGridPanel(profile: RunProfile, group: ClassifiedGroup): Panel | null {
   const isAssigned = createAssignmentLookup(profile.run);
+  const columnNames = findColumnNames(profile, group);
   return createGroupPanel(
     profile,
     group,
-    (resolved, context) => buildGrid(resolved, context, isAssigned),
+    (resolved, context) => buildGrid(resolved, context, isAssigned, columnNames),
     group.shape === 'towers' ? createTowersLayout : createGridLayout
   );
 }
 
-/** The panels share one scale, so that their intervals line up. */
+/** The panels share one scale. The result and the list it is built from come first. */
 export function createIntervalPanels(profile: RunProfile, groups: readonly ClassifiedGroup[]) {
   const intervals = groups
     .flatMap(group => listEntries(group.largestValue))
@@ -95,7 +104,7 @@ export function createIntervalPanels(profile: RunProfile, groups: readonly Class
     Math.min(...intervals.map(interval => interval.start)),
     Math.max(...intervals.map(interval => interval.end)),
   ] as const;
-  return groups.map(group =>
+  return [...groups.slice(-2), ...groups.slice(0, -2)].map(group =>
     createGroupPanel(
       profile,
       group,
@@ -112,17 +121,17 @@ export function createSequencePanel(
 ): Panel | null {
   const alignments =
     typeof group.largestValue === 'string'
-      ? listAlignments(profile.run).filter(
+      ? listAlignments(profile).filter(
           ({ text, pattern }) => group.largestValue === text || group.largestValue === pattern
         )
       : [];
-  const slides = alignments.some(({ offset }) => offset > 0);
+  const hasOffsets = alignments.some(({ offset }) => offset > 0);
   const columnCount = getMaximum(alignments, ({ text, pattern, offset }) =>
     Math.max(text.length, offset + pattern.length)
   );
   const buildDiagram = (resolved: ResolvedGroup, context: StepContext) => {
     const diagram = buildSequence(resolved, context, profile.swaps);
-    if (!slides) return diagram;
+    if (!hasOffsets) return diagram;
     const latest = alignments.findLast(({ stepIndex }) => stepIndex <= context.stepIndex);
     const offset = latest?.pattern === resolved.value ? latest.offset : 0;
     return { ...diagram, alignment: { offset, columnCount } };

@@ -13,7 +13,7 @@ export interface Picture {
   scene: Scene;
 }
 
-export interface SizedPanel extends Omit<Layout<Diagram>, 'createScene'> {
+interface SizedPanel extends Omit<Layout<Diagram>, 'createScene'> {
   drawPicture: (context: StepContext, height: number) => Picture;
 }
 

@@ -10,7 +10,7 @@ import { buildBits } from '../model/bits';
 import { buildCallStack } from '../model/callStack';
 import { buildCallTree, createCallTree } from '../model/callTree';
 import { buildFile } from '../model/file';
-import { MAX_NODE_COUNT } from '../model/implicitTrees';
+import { MAX_TREE_NODE_COUNT } from '../model/limits';
 import { buildLinkedRecords } from '../model/linkedRecords';
 import { buildOutput } from '../model/output';
 import { buildVariables, createWriteHistory } from '../model/variables';
@@ -55,7 +55,7 @@ export function createCallTreePanel(
 ): { panel: Panel; parameterNames: string[] } | null {
   const name = findRecursiveName(profile);
   const calls = profile.calls.filter(call => call.name === name);
-  if (calls.length > MAX_NODE_COUNT) return null;
+  if (calls.length > MAX_TREE_NODE_COUNT) return null;
   const tree = createCallTree(calls);
   const parentIds = tree.entries.flatMap(entry => entry.parentId ?? []);
   if (removeDuplicates(parentIds).length === parentIds.length) return null;

@@ -22,11 +22,11 @@ import {
   createVariablesPanel,
 } from './programPanels';
 
-/** A sequence with less than this share of the busiest one's accesses is a minor one. */
+/** A sequence with less than this share of the highest access count is a minor one. */
 const MAJOR_ACCESS_SHARE = 0.2;
 const MAX_SEQUENCE_COUNT = 5;
 
-export interface PanelSelection {
+interface PanelSelection {
   /** The most instructive first. */
   panels: Panel[];
   /** False if the panels already show every variable. */
@@ -49,7 +49,7 @@ function startsEmpty({ values }: ClassifiedGroup): boolean {
 function createSequencePanels(profile: RunProfile, groups: ClassifiedGroup[], allowsBars: boolean) {
   const threshold = MAJOR_ACCESS_SHARE * getMaximum(groups, group => group.accessCount);
   const getLength = (group: ClassifiedGroup) => listEntries(group.largestValue).length;
-  const suitsBars = (group: ClassifiedGroup) =>
+  const isBarCandidate = (group: ClassifiedGroup) =>
     group.shape === 'numbers' &&
     group.isTraversed &&
     2 * getLength(group) >= getMaximum(groups, getLength);
@@ -61,12 +61,17 @@ function createSequencePanels(profile: RunProfile, groups: ClassifiedGroup[], al
   ]
     .slice(0, MAX_SEQUENCE_COUNT)
     .map((group, index) =>
-      createSequencePanel(profile, group, allowsBars && index === 0 && suitsBars(group))
+      createSequencePanel(profile, group, allowsBars && index === 0 && isBarCandidate(group))
     );
 }
 
 /** True for a top-level collection that is at most looped over, to feed the algorithm. */
-function isDriverData({ scopeNames, shape, hasRowIndex, largestValue }: ClassifiedGroup): boolean {
+function isInputCollection({
+  scopeNames,
+  shape,
+  hasRowIndex,
+  largestValue,
+}: ClassifiedGroup): boolean {
   if (shape === 'heap' || hasRowIndex || typeof largestValue === 'string') return false;
   return scopeNames.every(name => name === GLOBAL_SCOPE_NAME);
 }
@@ -82,11 +87,14 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
   const graph = findBest(filterGroups('graph'), group =>
     Number(hasKind(group.largestValue, 'map'))
   );
-  const nodePanels = removeNulls([
-    graph ? createGraphPanel(profile, graph) : null,
-    ...createLinkedPanels(profile),
-  ]);
-  if (nodePanels.length > 0) return [...nodePanels, ...gridPanels, ...createTreePanels('forest')];
+  const graphPanel = graph ? createGraphPanel(profile, graph) : null;
+  const nodePanels = removeNulls([graphPanel, ...createLinkedPanels(profile)]);
+  if (nodePanels.length > 0) {
+    // The exception is a string beside a graph, which is the input of a state machine.
+    const strings = filterGroups('cells').filter(group => typeof group.largestValue === 'string');
+    const stringPanels = graphPanel ? createSequencePanels(profile, strings, false) : [];
+    return [...nodePanels, ...gridPanels, ...createTreePanels('forest'), ...stringPanels];
+  }
 
   const filePanels = removeNulls(createFilePanels(profile));
   if (filePanels.length > 0) return [...filePanels, ...gridPanels];
@@ -102,7 +110,9 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
       gridPanels.length > 0 && typeof group.largestValue === 'string' && group.hasRowIndex;
     const workingSequences = sequences.filter(
       group =>
-        !isDriverData(group) && !isGridAxis(group) && (!holdsTuples(group) || group.hasRowIndex)
+        !isInputCollection(group) &&
+        !isGridAxis(group) &&
+        (!holdsTuples(group) || group.hasRowIndex)
     );
     return [...structurePanels, ...createSequencePanels(profile, workingSequences, false)];
   }
@@ -118,9 +128,15 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
     return [callTree.panel, ...createSequencePanels(profile, others, false)];
   }
   const isAnyInUse = sequences.some(group => group.isTraversed || group.accessCount > 1);
-  return isAnyInUse
-    ? [...createSequencePanels(profile, sequences, true), callTree?.panel ?? null]
-    : [];
+  if (!isAnyInUse) return [];
+
+  // Parallel arrays need the full width for their pointers, so their input becomes a chip.
+  const indexedLists = sequences.filter(
+    group => group.hasRowIndex && hasKind(group.largestValue, 'list')
+  );
+  const drawnSequences =
+    indexedLists.length > 1 ? sequences.filter(group => !isInputCollection(group)) : sequences;
+  return [...createSequencePanels(profile, drawnSequences, true), callTree?.panel ?? null];
 }
 
 export function selectPanels(profile: RunProfile, width: number): PanelSelection {
