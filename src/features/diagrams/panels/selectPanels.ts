@@ -51,7 +51,7 @@ function createSequencePanels(profile: RunProfile, groups: ClassifiedGroup[], al
   const getLength = (group: ClassifiedGroup) => listEntries(group.largestValue).length;
   const isBarCandidate = (group: ClassifiedGroup) =>
     group.shape === 'numbers' &&
-    group.isTraversed &&
+    (group.isTraversed || group.accessCount === 0) &&
     2 * getLength(group) >= getMaximum(groups, getLength);
   const isMajor = (group: ClassifiedGroup) =>
     group.accessCount >= threshold && (!holdsTuples(group) || startsEmpty(group));
@@ -127,8 +127,9 @@ function listDataPanels(profile: RunProfile, width: number): (Panel | null)[] {
     others.sort((first, second) => Number(startsEmpty(second)) - Number(startsEmpty(first)));
     return [callTree.panel, ...createSequencePanels(profile, others, false)];
   }
+  // Sequences that are only passed around say more as boxes in the scopes that hold them.
   const isAnyInUse = sequences.some(group => group.isTraversed || group.accessCount > 1);
-  if (!isAnyInUse) return [];
+  if (!isAnyInUse && profile.calls.length > 0) return [];
 
   // Parallel arrays need the full width for their pointers, so their input becomes a chip.
   const indexedLists = sequences.filter(
