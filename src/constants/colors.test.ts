@@ -1,4 +1,5 @@
 import { TONE_COLORS } from '@/components/ui/tones';
+import { findLowContrastPairs } from '@test/contrast';
 import { COLORS } from './colors';
 
 const CODE_ROLES = [
@@ -29,26 +30,9 @@ const pairs = [
   ),
 ];
 
-/** Relative luminance as WCAG 2 defines it. */
-function getLuminance(hexColor) {
-  const [red, green, blue] = hexColor.match(/\w\w/g).map(hexByte => {
-    const channel = parseInt(hexByte, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(...hexColors) {
-  const luminances = hexColors.map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
-
 it.each(Object.entries(COLORS))(
   'keeps text contrast at 4.5:1 or more in the %s theme',
   (_, colors) => {
-    const faintPairs = pairs.filter(
-      ({ background, foreground }) => getContrastRatio(colors[background], colors[foreground]) < 4.5
-    );
-    expect(faintPairs).toEqual([]);
+    expect(findLowContrastPairs(pairs, colors)).toEqual([]);
   }
 );

@@ -7,7 +7,7 @@ export { parseProgram } from './parser/parseProgram';
 export * from './parser/walk';
 
 export * from './values/value';
-export { formatValue, summarizeValue } from './values/formatValue';
+export { formatValue, summarizeValue, truncateText } from './values/formatValue';
 
 export { listCalls, type Call } from './trace/calls';
 export * from './trace/describeStep';

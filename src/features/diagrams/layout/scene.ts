@@ -1,5 +1,6 @@
+import { truncateText } from '@/lib/pseudocode';
+
 import { clamp } from '../collections';
-import { truncateText } from '../model/labels';
 import type { Mark } from '../model/types';
 import type { Point, Rectangle } from './geometry';
 

@@ -1,8 +1,15 @@
-import { hasKind, isObjectValue, type Call, type NamedValue, type Value } from '@/lib/pseudocode';
+import {
+  hasKind,
+  isObjectValue,
+  truncateText,
+  type Call,
+  type NamedValue,
+  type Value,
+} from '@/lib/pseudocode';
 
 import type { StepContext } from '../analysis/stepContext';
 import { removeDuplicates } from '../collections';
-import { formatLabel, truncateText } from './labels';
+import { formatLabel } from './labels';
 import type { Mark, NodeDiagram } from './types';
 
 const MAX_CALL_LABEL_LENGTH = 30;

@@ -1,8 +1,15 @@
-import { formatValue, hasKind, isObjectValue, summarizeValue, type Value } from '@/lib/pseudocode';
+import {
+  formatValue,
+  hasKind,
+  isObjectValue,
+  summarizeValue,
+  truncateText,
+  type Value,
+} from '@/lib/pseudocode';
 
 import { isLinkedRecord } from '../analysis/linkFields';
 import { listEntries } from './elements';
-import { formatLabel, removeQuotes, truncateText } from './labels';
+import { formatLabel, removeQuotes } from './labels';
 
 const MAX_CHIP_VALUE_LENGTH = 100;
 const MAX_CHIP_DEPTH = 2;

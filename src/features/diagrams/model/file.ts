@@ -1,8 +1,8 @@
-import type { FileMode, FileStatement, Run } from '@/lib/pseudocode';
+import { truncateText, type FileMode, type FileStatement, type Run } from '@/lib/pseudocode';
 
 import type { StepContext } from '../analysis/stepContext';
 import { clamp } from '../collections';
-import { joinTitle, truncateText } from './labels';
+import { joinTitle } from './labels';
 import type { Mark, Row, RowsDiagram } from './types';
 
 const MAX_LINE_COUNT = 12;

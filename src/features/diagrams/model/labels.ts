@@ -1,12 +1,9 @@
-import { formatValue, hasKind, type Value } from '@/lib/pseudocode';
-import { truncateText } from '@/lib/pseudocode/values/formatValue';
+import { formatValue, hasKind, truncateText, type Value } from '@/lib/pseudocode';
 
 import { isLinkedRecord, listDataFields } from '../analysis/linkFields';
 
 const MAX_LABEL_LENGTH = 20;
 const MAX_REAL_DIGITS = 6;
-
-export { truncateText };
 
 /** Shortens `['A', 'B']` to `[A, B]`. A string that is not a plain word keeps its quotes. */
 export function removeQuotes(text: string): string {

@@ -1,5 +1,6 @@
+import { truncateText } from '@/lib/pseudocode';
+
 import type { StepContext } from '../analysis/stepContext';
-import { truncateText } from './labels';
 import type { Row, RowsDiagram } from './types';
 
 const MAX_LINE_COUNT = 5;
