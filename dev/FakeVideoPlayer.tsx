@@ -5,8 +5,9 @@ import type { VideoPlayerProps } from '@/context/ServicesContext';
 
 const LOAD_DURATION_MS = 800;
 const REMOVED_VIDEO_ID = 'removed';
+const CRASHING_VIDEO_ID = 'crash';
 
-/** Makes no request. It reports an error if `videoId` is "removed", and is ready otherwise. */
+/** Makes no request. The `videoId` "removed" reports a player error, and "crash" throws. */
 export function FakeVideoPlayer({ videoId, width, height, onReady, onError }: VideoPlayerProps) {
   const finishLoading = useEffectEvent(videoId === REMOVED_VIDEO_ID ? onError : onReady);
 
@@ -15,6 +16,8 @@ export function FakeVideoPlayer({ videoId, width, height, onReady, onError }: Vi
     return () => clearTimeout(timer);
   }, []);
 
+  if (videoId === CRASHING_VIDEO_ID)
+    throw new Error(`Simulated render error for videoId "${videoId}"`);
   return (
     <View style={[styles.player, { width, height }]}>
       <Text variant="small" color="onAccent">

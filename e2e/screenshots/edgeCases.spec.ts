@@ -45,3 +45,10 @@ test('long titles', async ({ app, captureScreen, database, page }) => {
   await app.pressButton('Step through');
   await captureScreen('14-long-titles-6-stepper', 'Edit input');
 });
+
+test('error boundary', async ({ app, captureScreen, database }) => {
+  await database.query("UPDATE lessons SET video_id = 'crash' WHERE id = 'bubble-sort'");
+  await app.launch('/lesson/bubble-sort');
+  await app.pressButton('Watch explanation');
+  await captureScreen('15-error-boundary', 'Something went wrong.');
+});
