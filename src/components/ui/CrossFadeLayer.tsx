@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '@/constants/motion';
@@ -11,14 +11,12 @@ interface Props {
 
 /**
  * One of several sibling layers, of which the active one is visible and sets the parent's height.
- * `children` mount when first active and then stay mounted, which preserves their state.
+ * Inactive layers mount after the first paint, so a switch renders nothing and keeps their state.
  */
 export function CrossFadeLayer({ isActive, style, children }: Props) {
-  const [hasBeenActive, setHasBeenActive] = useState(isActive);
+  const isAfterFirstPaint = useDeferredValue(true, false);
   const opacity = useSharedValue(isActive ? 1 : 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  if (isActive && !hasBeenActive) setHasBeenActive(true);
 
   useEffect(() => {
     opacity.set(withTiming(isActive ? 1 : 0, { duration: TRANSITION_DURATION_MS }));
@@ -26,7 +24,7 @@ export function CrossFadeLayer({ isActive, style, children }: Props) {
 
   return (
     <Animated.View aria-hidden={!isActive} style={[style, !isActive && styles.inactive, fadeStyle]}>
-      {hasBeenActive && children}
+      {(isActive || isAfterFirstPaint) && children}
     </Animated.View>
   );
 }

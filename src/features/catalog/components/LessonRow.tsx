@@ -7,6 +7,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { DIFFICULTY_LABELS } from '../difficulty';
 import { useCategoryAppearance } from '../hooks/useCategoryAppearance';
+import { usePrefetchLessonBody } from '../hooks/useLessonBody';
 import { openLesson } from '../lessonNavigation';
 import type { LessonSummary } from '../types';
 import { CategoryTile } from './CategoryTile';
@@ -34,6 +35,7 @@ export function LessonRow({
   ...accessibilityProps
 }: Props) {
   const category = useCategoryAppearance(lesson.categoryId);
+  const prefetchBody = usePrefetchLessonBody(lesson);
   const hasLargeText = useHasLargeText();
   const detailText = detail === 'category' ? category.name : lesson.summary;
   const difficultyLabel = DIFFICULTY_LABELS[lesson.difficulty];
@@ -48,6 +50,7 @@ export function LessonRow({
       <PressableRow
         aria-label={`${lesson.title}, ${difficultyLabel}${isComplete ? ', complete' : ''}`}
         accessibilityHint={detailText}
+        onPressIn={prefetchBody}
         onPress={handlePress}
         style={[styles.row, trailingButton !== undefined && styles.rowWithButton]}
         {...accessibilityProps}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Button } from '@/components/ui/Button';
 import { SolidIcon } from '@/components/ui/SolidIcon';
 import type { LessonBody } from '@/features/catalog/types';
@@ -14,7 +14,12 @@ interface Props {
 }
 
 export function LessonProgram({ lessonId, body, view }: Props) {
-  const analysis = useMemo(() => analyzeProgram(body.algorithm, body.python), [body]);
+  // The code is painted first; its output and line links follow.
+  const isAfterFirstPaint = useDeferredValue(true, false);
+  const analysis = useMemo(
+    () => (isAfterFirstPaint ? analyzeProgram(body.algorithm, body.python) : null),
+    [body, isAfterFirstPaint]
+  );
   return (
     <>
       <CodePanel lessonId={lessonId} sources={body} analysis={analysis} view={view} />

@@ -34,8 +34,10 @@ export function useLessonScroll(
     const savedOffsets = savedOffsetsRef.current;
     // A view that has not been shown yet opens no lower than its first line.
     const offset = savedOffsets.get(view) ?? Math.min(offsetRef.current, heightsRef.current.header);
-    offsetRef.current = offset;
-    scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+    if (offset !== offsetRef.current) {
+      scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+      offsetRef.current = offset;
+    }
     return () => {
       savedOffsets.set(view, offsetRef.current);
     };

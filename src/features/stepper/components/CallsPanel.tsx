@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { formatCount } from '@/lib/format/formatCount';
 import { getProgramState, listCalls, type Call } from '@/lib/pseudocode';
-import { useCenteredRow } from '../hooks/useCenteredRow';
+import { useCenterRow } from '../hooks/useCenterRow';
 import { CallRow, type CallStatus } from './CallRow';
 import { PanelMessage } from './PanelMessage';
 import type { PanelProps } from './panelProps';
@@ -14,7 +14,7 @@ const WINDOW_RADIUS = 60;
 
 export function CallsPanel({ run, stepIndex, height }: PanelProps) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const { handleRowLayout } = useCenteredRow(scrollViewRef, height);
+  const centerRow = useCenterRow(scrollViewRef, height);
   const allCalls = useMemo(() => listCalls(run), [run]);
   const calls = allCalls.filter(call => call.startStepIndex <= stepIndex);
 
@@ -55,7 +55,7 @@ export function CallsPanel({ run, stepIndex, height }: PanelProps) {
         );
         if (call.id !== centeredCallId) return row;
         return (
-          <View key={call.id} onLayout={handleRowLayout}>
+          <View key={call.id} onLayout={event => centerRow(event.nativeEvent.layout)}>
             {row}
           </View>
         );

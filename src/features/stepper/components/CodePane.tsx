@@ -1,10 +1,10 @@
-import { useDeferredValue, useMemo, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { VIEW_LANGUAGES } from '@/features/preferences/lessonViews';
 import type { LessonView } from '@/features/preferences/preferencesStore';
 import { extractStatement } from '@/lib/syntax/extractStatement';
 import { highlightLines } from '@/lib/syntax/highlightLines';
-import { useCenteredRow } from '../hooks/useCenteredRow';
+import { useCenterRow } from '../hooks/useCenterRow';
 import { useStepperLayout } from '../hooks/useStepperLayout';
 import { CodePaneLine } from './CodePaneLine';
 
@@ -18,10 +18,16 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
   const { codeFontSize, lineHeight, visibleLineCount } = useStepperLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const viewportHeight = visibleLineCount * lineHeight;
-  const { rowHeight, handleRowLayout } = useCenteredRow(scrollViewRef, viewportHeight, lineHeight);
+  const [overflowHeight, setOverflowHeight] = useState(0);
+  const centerRow = useCenterRow(scrollViewRef, viewportHeight, lineHeight);
   const lines = useMemo(() => highlightLines(source, VIEW_LANGUAGES[view]), [source, view]);
   // The first paint leaves lines blank that cannot be in the viewport with the active one.
   const maxLineDistance = useDeferredValue(Infinity, visibleLineCount);
+
+  const handleRowLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    setOverflowHeight(Math.max(0, layout.height - viewportHeight));
+    centerRow(layout);
+  };
 
   const startIndex = (activeLineNumber ?? 1) - 1;
   const statementLineCount = activeLineNumber
@@ -55,7 +61,7 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
       ref={scrollViewRef}
       nestedScrollEnabled
       showsVerticalScrollIndicator={false}
-      style={{ height: Math.max(viewportHeight, rowHeight) }}
+      style={{ height: viewportHeight + overflowHeight }}
     >
       {[...rows.slice(0, startIndex), activeStatement, ...rows.slice(endIndex)]}
     </ScrollView>

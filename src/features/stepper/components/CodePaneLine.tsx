@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { CodeLine } from '@/components/code/CodeLine';
 import { LineNumber } from '@/components/code/LineNumber';
@@ -21,7 +22,14 @@ interface Props {
 }
 
 /** The active line wraps, with a hanging indent; other lines are truncated. */
-export function CodePaneLine({ view, tokens, lineNumber, lineCount, fontSize, isActive }: Props) {
+export const CodePaneLine = memo(function CodePaneLine({
+  view,
+  tokens,
+  lineNumber,
+  lineCount,
+  fontSize,
+  isActive,
+}: Props) {
   const { colors } = useTheme();
   const indentation = tokens[0]?.kind === 'whitespace' ? tokens[0].text : '';
   const indentationLength = Math.min(
@@ -48,7 +56,7 @@ export function CodePaneLine({ view, tokens, lineNumber, lineCount, fontSize, is
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
