@@ -9,13 +9,16 @@ function countBytes(chunks: Buffer[]): number {
   return chunks.reduce((total, chunk) => total + chunk.length, 0);
 }
 
-function writeJsonChunks(response: Response, chunks: Buffer[]): void {
+async function writeJsonChunks(response: Response, chunks: Buffer[]): Promise<void> {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.setHeader('Content-Length', countBytes(chunks));
-  for (const chunk of chunks.slice(0, -1)) response.write(chunk);
-  // server.close() destroys the socket of an ended response even if bytes are still buffered, so
-  // the response ends only after its last chunk is flushed.
-  response.write(chunks.at(-1), () => response.end());
+  // Each chunk is flushed before the next, which bounds the writes queued per connection. It also
+  // matters at shutdown: server.close() destroys an ended response even if bytes are buffered.
+  for (const chunk of chunks) {
+    if (response.destroyed) return;
+    await new Promise(resolve => response.write(chunk, resolve));
+  }
+  response.end();
 }
 
 /** Answers with 304 or with the page, in the best encoding that the client accepts. */
@@ -33,11 +36,11 @@ export async function sendPage(
 
   const encoding = PREFERRED_ENCODINGS.find(candidate => request.acceptsEncodings(candidate));
   if (!encoding || countBytes(page.chunks) < COMPRESSION_THRESHOLD_BYTES) {
-    writeJsonChunks(response, page.chunks);
+    await writeJsonChunks(response, page.chunks);
     return;
   }
 
   const body = await cache.getBody(page, encoding);
   response.setHeader('Content-Encoding', encoding);
-  writeJsonChunks(response, [body]);
+  await writeJsonChunks(response, [body]);
 }
