@@ -28,7 +28,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   // The first test of a cold run transforms the whole app.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...commonOptions,

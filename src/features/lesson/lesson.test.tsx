@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { Linking, ScrollView } from 'react-native';
 import { createLesson } from '@test/factories';
@@ -83,7 +83,9 @@ describe('code with blank lines, tabs, CRLF and a 300-character line', () => {
   it('has one line number for each line', async () => {
     await renderLesson({ algorithm });
 
-    const gutter = screen.getByTestId('line-numbers', { includeHiddenElements: true });
+    const gutter = within(screen.getByTestId('algorithm-view')).getByTestId('line-numbers', {
+      includeHiddenElements: true,
+    });
 
     expect(gutter).toHaveTextContent('123');
   });
