@@ -29,6 +29,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a cold run transforms the whole app.
   testTimeout: 300_000,
+  // Each suite on the real routes retains its module graph, so workers are restarted as they grow.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...commonOptions,
