@@ -2,7 +2,13 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
+import {
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '@/constants/layout';
 import { TRANSITION_DURATION_MS } from '@/constants/motion';
 import { useTheme } from '@/context/ThemeContext';
 import { Icon } from './Icon';
@@ -12,6 +18,8 @@ import { dismissToast, useToastStore } from './toastStore';
 
 const DURATION_MS = 2500;
 const DURATION_WITH_ACTION_MS = 6000;
+/** A longer message takes the whole top bar, rather than covering part of its title. */
+const MAX_COMPACT_MESSAGE_LENGTH = 14;
 
 /** Shows toasts at the top, since Android's clipboard confirmation covers the bottom. */
 export function ToastHost() {
@@ -38,11 +46,17 @@ export function ToastHost() {
           exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
           style={[
             styles.toast,
+            toast.message.length > MAX_COMPACT_MESSAGE_LENGTH && styles.fullWidth,
+            !toast.action && styles.inert,
             { backgroundColor: colors.primary, boxShadow: `0 6px 16px ${colors.shadow}` },
           ]}
         >
           <Icon name={toast.icon} size={16} color="onPrimary" />
-          <Text variant="smallStrong" color="onPrimary" style={styles.message}>
+          <Text
+            variant="smallStrong"
+            color="onPrimary"
+            style={[styles.message, toast.action && styles.leadingMessage]}
+          >
             {toast.message}
           </Text>
           {toast.action && (
@@ -73,5 +87,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.sheet,
   },
+  fullWidth: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  inert: { pointerEvents: 'none' },
+  leadingMessage: { flexGrow: 1 },
   message: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

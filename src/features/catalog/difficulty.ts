@@ -1,4 +1,4 @@
-import type { Difficulty, LessonSummary } from './types';
+import { DIFFICULTIES, type Difficulty, type LessonSummary } from './types';
 
 export type DifficultyFilter = Difficulty | 'all';
 
@@ -8,6 +8,13 @@ export const DIFFICULTY_LABELS: Record<DifficultyFilter, string> = {
   medium: 'Medium',
   hard: 'Hard',
 };
+
+/** From easy to hard, keeping the order of `lessons` within each difficulty. */
+export function sortByDifficulty(lessons: readonly LessonSummary[]): LessonSummary[] {
+  return DIFFICULTIES.flatMap(difficulty =>
+    lessons.filter(lesson => lesson.difficulty === difficulty)
+  );
+}
 
 export function matchesDifficulty(lesson: LessonSummary, filter: DifficultyFilter): boolean {
   return filter === 'all' || lesson.difficulty === filter;

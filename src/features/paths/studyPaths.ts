@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/ui/Icon';
 import { GRADIENTS, type Gradient } from '@/constants/colors';
-import { DIFFICULTIES, type LessonSummary } from '@/features/catalog/types';
+import { sortByDifficulty } from '@/features/catalog/difficulty';
+import type { LessonSummary } from '@/features/catalog/types';
 
 export interface StudyPath {
   id: string;
@@ -46,7 +47,5 @@ export function selectPathLessons(
   const pathLessons = lessons.filter(({ tags }) =>
     tags.some(tag => path.audienceTags.includes(tag.toLowerCase()))
   );
-  return DIFFICULTIES.flatMap(difficulty =>
-    pathLessons.filter(lesson => lesson.difficulty === difficulty)
-  );
+  return sortByDifficulty(pathLessons);
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useCatalog } from '@/features/catalog/catalogStore';
-import { matchesDifficulty } from '@/features/catalog/difficulty';
+import { matchesDifficulty, sortByDifficulty } from '@/features/catalog/difficulty';
 import type { LessonSummary } from '@/features/catalog/types';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatCount } from '@/lib/format/formatCount';
@@ -11,7 +11,7 @@ import { useSearchFilters } from './useSearchFilters';
 export function useSearchResults(query: string | null): LessonSummary[] {
   const { lessons } = useCatalog();
   const { difficulty, category } = useSearchFilters();
-  const index = useMemo(() => buildSearchIndex(lessons), [lessons]);
+  const index = useMemo(() => buildSearchIndex(sortByDifficulty(lessons)), [lessons]);
 
   const results = searchLessons(index, query ?? '')
     .filter(lesson => matchesDifficulty(lesson, difficulty))

@@ -61,6 +61,8 @@ export function CodePane({ view, source, activeLineNumber }: Props) {
       ref={scrollViewRef}
       nestedScrollEnabled
       showsVerticalScrollIndicator={false}
+      // Lets the last line scroll clear of the card's rounded corners.
+      contentContainerStyle={{ paddingBottom: lineHeight }}
       style={{ height: viewportHeight + overflowHeight }}
     >
       {[...rows.slice(0, startIndex), activeStatement, ...rows.slice(endIndex)]}
