@@ -23,7 +23,7 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
  * Returns DATABASE_URL, or the local default login. If the URL names no database, or only the
  * maintenance database `postgres`, the result names `lockstep_dev` on the same server.
  */
-export function getDevelopmentDatabaseUrl(): string {
+function getDevelopmentDatabaseUrl(): string {
   const databaseUrl = process.env.DATABASE_URL?.trim() || LOCAL_DATABASE_URL;
   if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
     throw new Error(`DATABASE_URL is not a PostgreSQL URL: ${CONFIGURATION_HINT}.`);

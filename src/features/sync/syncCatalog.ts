@@ -14,7 +14,7 @@ import { runWithTimeout } from './runWithTimeout';
 import { StorageWriteError } from './syncFailure';
 
 /** Covers all requests of one sync, including retries and checksum recovery. */
-export const SYNC_TIMEOUT_MS = 20_000;
+const SYNC_TIMEOUT_MS = 20_000;
 
 export interface SyncProgress {
   storedCount: number;
