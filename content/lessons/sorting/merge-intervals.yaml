@@ -4,6 +4,7 @@ difficulty: medium
 order: 15
 tags: [overlapping intervals, ranges, sweep, calendar, interview, competitive]
 relatedIds: [activity-selection, two-pointers, merge-sort]
+videoId: 44H3cEC2fFM
 timeComplexity: O(n log n)
 spaceComplexity: O(n)
 algorithm: |
